@@ -1,0 +1,100 @@
+import { useEffect, useEffectEvent, useMemo, type ReactElement, type Ref } from 'react';
+import { AppState, StyleSheet, View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import type { Touch } from '@/domain/touch';
+
+import { touchPath } from './touch-path';
+
+/** Worklets, called once for each finger and each point of its path. */
+export interface TouchHandlers {
+  onDown: (touch: Touch) => void;
+  onMove: (touch: Touch) => void;
+  onUp: (touch: Touch) => void;
+  /** Every finger is gone: the system took the touch, the app lost the screen, or the surface did. */
+  onCancel: (stampMs: number) => void;
+}
+
+interface TouchSurfaceProps extends ViewProps {
+  handlers: TouchHandlers;
+  ref?: Ref<View>;
+}
+
+function cancelFingers(fingerIds: SharedValue<number[]>, handlers: TouchHandlers): void {
+  'worklet';
+  if (fingerIds.get().length === 0) return;
+  fingerIds.set([]);
+  handlers.onCancel(performance.now());
+}
+
+/**
+ * Reports raw touches on the UI thread from the moment they land. A pan would not do: it starts
+ * only after a dead zone, and averages its fingers.
+ */
+export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): ReactElement {
+  const fingerIds = useSharedValue<number[]>([]);
+
+  const gesture = useMemo(
+    () =>
+      Gesture.Manual()
+        .onTouchesDown((event, manager) => {
+          'worklet';
+          // Claiming the touch at once keeps it from any sheet or navigator around the surface.
+          if (event.numberOfTouches === event.changedTouches.length) manager.activate();
+          for (const finger of event.changedTouches) {
+            fingerIds.set([...fingerIds.get(), finger.id]);
+            touchPath(finger).forEach((touch) => handlers.onDown(touch));
+          }
+        })
+        .onTouchesMove((event) => {
+          'worklet';
+          for (const finger of event.changedTouches) {
+            if (!fingerIds.get().includes(finger.id)) continue;
+            touchPath(finger).forEach((touch) => handlers.onMove(touch));
+          }
+        })
+        .onTouchesUp((event, manager) => {
+          'worklet';
+          for (const finger of event.changedTouches) {
+            if (!fingerIds.get().includes(finger.id)) continue;
+            fingerIds.set(fingerIds.get().filter((id) => id !== finger.id));
+            touchPath(finger).forEach((touch, index, path) =>
+              index < path.length - 1 ? handlers.onMove(touch) : handlers.onUp(touch),
+            );
+          }
+          if (event.numberOfTouches === 0) manager.end();
+        })
+        .onTouchesCancelled((_event, manager) => {
+          'worklet';
+          if (fingerIds.get().length === 0) return;
+          cancelFingers(fingerIds, handlers);
+          // On iOS a manual gesture stays active after its touches are cancelled.
+          manager.end();
+        }),
+    [fingerIds, handlers],
+  );
+
+  const cancel = useEffectEvent(() => scheduleOnUI(cancelFingers, fingerIds, handlers));
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') cancel();
+    });
+    return () => {
+      subscription.remove();
+      cancel();
+    };
+  }, []);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={[styles.surface, style]} {...view} />
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A browser ties a touch to the element it landed on, and drops it if that child unmounts.
+  surface: { pointerEvents: 'box-only' },
+});
