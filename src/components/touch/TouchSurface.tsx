@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent, useMemo, type ReactElement, type Ref } from 
 import { AppState, StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
 
 import type { Touch } from '@/domain/touch';
 
 import { touchPath } from './touch-path';
+import { runOnTouchThread } from './touch-thread';
 
 /** Worklets, called once for each finger and each point of its path. */
 export interface TouchHandlers {
@@ -76,7 +76,7 @@ export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): R
     [fingerIds, handlers],
   );
 
-  const cancel = useEffectEvent(() => scheduleOnUI(cancelFingers, fingerIds, handlers));
+  const cancel = useEffectEvent(() => runOnTouchThread(cancelFingers, fingerIds, handlers));
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') cancel();
