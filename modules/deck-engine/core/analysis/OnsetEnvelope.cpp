@@ -1,0 +1,37 @@
+#include "OnsetEnvelope.h"
+
+#include <algorithm>
+#include <cmath>
+
+#include "Downmixer.h"
+
+namespace deck {
+namespace {
+
+// 40 ms: long enough to tell notes apart, and short enough to place a drum.
+constexpr int kOnsetWindow = 512;
+constexpr size_t kBassBins = 200 * kOnsetWindow / Downmixer::kRate;
+
+}  // namespace
+
+OnsetEnvelope::OnsetEnvelope()
+    : spectrogram_(kOnsetWindow, Downmixer::kRate / kFramesPerSecond),
+      previous_(kOnsetWindow / 2) {}
+
+void OnsetEnvelope::feed(const std::vector<float>& mono, std::vector<float>& flux) {
+  spectrogram_.feed(mono);
+  while (spectrogram_.advance()) {
+    float whole = 0;
+    float bass = 0;
+    for (size_t bin = 1; bin < previous_.size(); ++bin) {
+      // A root evens out loud and soft partials as a logarithm would, but alike at any volume.
+      const float loudness = std::sqrt(spectrogram_.magnitudes()[bin]);
+      whole += std::max(0.0f, loudness - previous_[bin]);
+      if (bin == kBassBins) bass = whole;
+      previous_[bin] = loudness;
+    }
+    flux.insert(flux.end(), {whole, bass});
+  }
+}
+
+}  // namespace deck
