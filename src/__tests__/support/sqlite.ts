@@ -1,0 +1,45 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { Factory } from 'expo-sqlite/web/wa-sqlite/sqlite-api.js';
+import { createDatabase } from '@/db/database';
+
+const require = createRequire(import.meta.url);
+const SQLITE_ROW = 100;
+let loading;
+
+/** The same SQLite that the browser build runs. */
+function loadSqlite() {
+  const wasmBinary = readFileSync(require.resolve('expo-sqlite/web/wa-sqlite/wa-sqlite.wasm'));
+  return require('expo-sqlite/web/wa-sqlite/wa-sqlite.js')({ wasmBinary }).then(Factory);
+}
+
+/** A connection to a database in memory: empty, or holding the bytes of a database file. */
+export async function openTestConnection(fileBytes?: Uint8Array) {
+  const sqlite = await (loading ??= loadSqlite());
+  const db = await sqlite.open_v2(':memory:');
+  if (fileBytes) sqlite.deserialize(db, 'main', fileBytes);
+
+  async function all(script, values = []) {
+    const rows = [];
+    const bound = values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
+    for await (const statement of sqlite.statements(db, script)) {
+      if (bound.length > 0) sqlite.bind_collection(statement, bound);
+      const names = sqlite.column_names(statement);
+      while ((await sqlite.step(statement)) === SQLITE_ROW) {
+        const row = sqlite.row(statement);
+        rows.push(Object.fromEntries(names.map((name, index) => [name, row[index]])));
+      }
+    }
+    return rows;
+  }
+
+  return {
+    all,
+    exec: async (script) => void (await all(script)),
+    run: async (statement, values) => void (await all(statement, values)),
+    first: async (statement, values) => (await all(statement, values))[0] ?? null,
+    fileBytes: (): Uint8Array => sqlite.serialize(db, 'main').slice(),
+  };
+}
+
+export const createTestDatabase = () => createDatabase(openTestConnection);

@@ -1,0 +1,152 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { TrackChange, TrackContent, TrackRepository } from '@/db/track.repository';
+import type { Track } from '@/domain/models';
+import type { TrackEdit } from '@/domain/track-edit';
+import { UserError } from '@/domain/user-error';
+import { newId } from '@/lib/id';
+import { createSerial } from '@/lib/serial';
+import type { Files } from '@/services/files';
+import { artworkPath, discard, findStrays, pathsOf } from '@/services/track-files';
+
+export type AnalysisChange = Pick<
+  TrackChange,
+  'analysisState' | 'durationMs' | 'bpmDetected' | 'firstBeatMs' | 'keyDetected' | 'waveformPeaks'
+>;
+
+/** Given the ids of deleted tracks. Their files stay until what it returns has settled. */
+type DeletionListener = (ids: ReadonlySet<string>) => Promise<void> | void;
+
+export interface LibraryState {
+  /** In the order they were added. A track is a new object whenever any part of it changes. */
+  tracks: readonly Track[];
+  byId: ReadonlyMap<string, Track>;
+  /** Reads the library, and clears away what an interrupted import, edit or delete left. */
+  load: () => Promise<void>;
+  readLyrics: (id: string) => Promise<string | null>;
+  readPeaks: (id: string) => Promise<Float32Array | null>;
+  /** These four reject if nothing was saved. */
+  addTrack: (track: Track, content: TrackContent) => Promise<void>;
+  restoreFile: (id: string, fileUri: string) => Promise<void>;
+  saveAnalysis: (id: string, change: AnalysisChange) => Promise<void>;
+  /** `artwork` is a new JPEG, null to remove the picture, or left out to keep it. */
+  editTrack: (id: string, edit: TrackEdit, artwork?: Uint8Array | null) => Promise<void>;
+  countPlay: (id: string) => Promise<void>;
+  /** These two report a failure themselves, and resolve to whether the tracks are gone. */
+  deleteTrack: (id: string) => Promise<boolean>;
+  deleteAll: () => Promise<boolean>;
+  /** Listeners are called once the tracks have left the database and this store. */
+  onDeleted: (listener: DeletionListener) => () => void;
+}
+
+export type LibraryStore = StoreApi<LibraryState>;
+
+interface LibraryDeps {
+  repository: TrackRepository;
+  files: Files;
+  reportError: (message: string) => void;
+}
+
+/**
+ * The database decides what exists. A file is written before the row that names it and removed
+ * after, so a stop at any point leaves at worst a file with no row, which `load` clears away.
+ */
+export function createLibraryStore({ repository, files, reportError }: LibraryDeps): LibraryStore {
+  const serial = createSerial();
+  const deletionListeners = new Set<DeletionListener>();
+
+  return createStore<LibraryState>((set, get) => {
+    const show = (tracks: readonly Track[]): void =>
+      set({ tracks, byId: new Map(tracks.map((track) => [track.id, track])) });
+
+    /** Resolves to the track as it was, or to nothing if it has been deleted meanwhile. */
+    const update = (id: string, changeOf: (track: Track) => TrackChange): Promise<Track | null> =>
+      serial(async () => {
+        const before = get().byId.get(id);
+        if (!before) return null;
+        const change = changeOf(before);
+        await repository.update(id, change);
+        const { lyrics: _lyrics, waveformPeaks: _peaks, ...fields } = change;
+        show(get().tracks.map((track) => (track === before ? { ...track, ...fields } : track)));
+        return before;
+      });
+
+    async function deleteWhere(isDoomed: (track: Track) => boolean): Promise<boolean> {
+      const deleted = await serial(async () => {
+        const doomed = get().tracks.filter(isDoomed);
+        await repository.remove(doomed.map((track) => track.id));
+        show(get().tracks.filter((track) => !isDoomed(track)));
+        return doomed;
+      }).catch(() => null);
+      if (!deleted) {
+        reportError('Could not delete. Your music is unchanged.');
+        return false;
+      }
+      const ids = new Set(deleted.map((track) => track.id));
+      await Promise.allSettled([...deletionListeners].map(async (listener) => listener(ids)));
+      if (!(await discard(files, deleted.flatMap(pathsOf)))) {
+        reportError('Deleted. Some of the space will be freed when the app next starts.');
+      }
+      return true;
+    }
+
+    return {
+      tracks: [],
+      byId: new Map(),
+
+      async load() {
+        const tracks = await repository.list();
+        const strays = await findStrays(files, tracks).catch(() => []);
+        show(tracks);
+        await discard(files, strays);
+      },
+
+      readLyrics: (id) => repository.readLyrics(id),
+
+      readPeaks: (id) => repository.readPeaks(id),
+
+      addTrack: (track, content) =>
+        serial(async () => {
+          await repository.insert(track, content);
+          show([...get().tracks, track]);
+        }),
+
+      async restoreFile(id, fileUri) {
+        const before = await update(id, ({ analysisState }) => ({
+          fileUri,
+          analysisState: analysisState === 'failed' ? 'pending' : analysisState,
+        }));
+        if (!before) throw new UserError('The track was deleted');
+      },
+
+      saveAnalysis: async (id, change) => void (await update(id, () => change)),
+
+      async editTrack(id, edit, artwork) {
+        const artworkUri = artwork ? artworkPath(newId()) : null;
+        try {
+          if (artwork && artworkUri) await files.write(artworkUri, artwork);
+          const change = artwork === undefined ? edit : { ...edit, artworkUri };
+          const before = await update(id, () => change);
+          if (!before) throw new UserError('This track is no longer in your library');
+          if (artwork !== undefined) await discard(files, [before.artworkUri]);
+        } catch (error) {
+          await discard(files, [artworkUri]);
+          throw error;
+        }
+      },
+
+      async countPlay(id) {
+        // A play that goes uncounted is not worth interrupting the music for.
+        await update(id, ({ playCount }) => ({ playCount: playCount + 1 })).catch(console.warn);
+      },
+
+      deleteTrack: (id) => deleteWhere((track) => track.id === id),
+
+      deleteAll: () => deleteWhere(() => true),
+
+      onDeleted(listener) {
+        deletionListeners.add(listener);
+        return () => deletionListeners.delete(listener);
+      },
+    };
+  });
+}
