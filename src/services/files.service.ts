@@ -23,7 +23,10 @@ const promised = <Result>(work: () => Result): Promise<Result> =>
  */
 function copyWatched(source: File, target: File, options: CopyOptions): Promise<void> {
   const { signal, onProgress } = options;
-  const watch = setInterval(() => onProgress(target.exists ? target.size : 0), PROGRESS_INTERVAL_MS);
+  const watch = setInterval(
+    () => onProgress(target.exists ? target.size : 0),
+    PROGRESS_INTERVAL_MS,
+  );
   return new Promise<void>((resolve, reject) => {
     const cancel = (): void => reject(new Error('The copy was cancelled'));
     signal.addEventListener('abort', cancel);

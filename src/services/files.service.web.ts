@@ -9,7 +9,9 @@ const serial = createSerial();
 function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
   const folder =
     folders.get(name) ??
-    navigator.storage.getDirectory().then((root) => root.getDirectoryHandle(name, { create: true }));
+    navigator.storage
+      .getDirectory()
+      .then((root) => root.getDirectoryHandle(name, { create: true }));
   folders.set(name, folder);
   return folder;
 }

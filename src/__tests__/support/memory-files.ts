@@ -44,7 +44,7 @@ export function createMemoryFiles(stored = new Map<string, Uint8Array>()) {
     async copyIn(source, path, { signal, onProgress }) {
       const bytes = outside.get(source.uri);
       put(path, new Uint8Array());
-      for (let copied = 0; copied < bytes.length; ) {
+      for (let copied = 0; copied < bytes.length;) {
         signal.throwIfAborted();
         copied = Math.min(bytes.length, copied + COPY_CHUNK_BYTES);
         put(path, new Uint8Array(bytes.buffer, bytes.byteOffset, copied));

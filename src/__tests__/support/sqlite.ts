@@ -1,16 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { Factory } from 'expo-sqlite/web/wa-sqlite/sqlite-api.js';
 import { createDatabase } from '@/db/database';
+import { Factory } from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api.js';
 
 const require = createRequire(import.meta.url);
 const SQLITE_ROW = 100;
 let loading;
 
-/** The same SQLite that the browser build runs. */
+/** The same SQLite that the browser build runs. Its package does not export these files. */
 function loadSqlite() {
-  const wasmBinary = readFileSync(require.resolve('expo-sqlite/web/wa-sqlite/wa-sqlite.wasm'));
-  return require('expo-sqlite/web/wa-sqlite/wa-sqlite.js')({ wasmBinary }).then(Factory);
+  const build = '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
+  const wasmBinary = readFileSync(require.resolve(`${build}.wasm`));
+  return require(`${build}.js`)({ wasmBinary }).then(Factory);
 }
 
 /** A connection to a database in memory: empty, or holding the bytes of a database file. */
