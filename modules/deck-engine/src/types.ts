@@ -81,12 +81,13 @@ export interface DeckEngine extends DeckGestures {
   unload(): void;
   /** Rejects with an `EngineError` and then leaves no next track. `load` clears it too. */
   setNext(next: NextTrack | null): Promise<void>;
-  /** Mixes into a track now, ending any loop or hold, and reports it through `onAdvanced`. */
+  /** Plays and mixes into a track now, ending any loop or hold. `onAdvanced` reports it. */
   startTransition(
     nextUri: string,
     seconds: number,
     options?: Pick<NextTrack, 'tag' | 'sound'>,
   ): Promise<void>;
+  /** At the end of a track with no next one, this starts it again. */
   play(): void;
   pause(): void;
   /** Ends a loop if it lands outside it. Under a scratching finger it re-anchors the track. */
@@ -98,9 +99,12 @@ export interface DeckEngine extends DeckGestures {
   /** The effect goes dry when the track changes. */
   setColor(kind: ColorKind, wet: number): void;
   setSlip(on: boolean): void;
+  /** Keeps the sound at up to four positions decoded, until the track changes. */
+  setCues(positionsMs: number[]): void;
+  /** A loop that lies ahead is played into; from past its end, play goes back into it. */
   startLoop(startMs: number, endMs: number): void;
   stopLoop(): void;
-  /** Opens the one-shots ahead, so that the first `fireSfx` is heard at once. */
+  /** Opens the one-shots. `fireSfx` is silent until this has resolved. */
   prepareSfx(): Promise<void>;
   fireSfx(id: SfxId): void;
   /** The latest position reported. */
