@@ -1,0 +1,182 @@
+import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useDismissKey } from '@/hooks/useDismissKey';
+import { goBack } from '@/lib/go-back';
+import { colors, durationsMs, radii, space, springs } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string | undefined;
+  /** Before the title, such as artwork. */
+  leading?: ReactNode;
+  /** After the title, beside the close button. */
+  action?: ReactNode;
+  /** Stays in view under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** The sheet takes its full height and the content does its own scrolling, as a list does. */
+  fill?: boolean;
+  /** Asked when the user closes it. The sheet stays if this gives false. */
+  mayClose?: () => boolean | Promise<boolean>;
+  testID?: string;
+  children: ReactNode;
+}
+
+const CLOSE_DISTANCE = 130;
+const CLOSE_SPEED = 800;
+
+/** The whole of a sheet's route. To close it from code, call `goBack`. */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  action,
+  footer,
+  fill = false,
+  mayClose,
+  testID,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const drop = useSharedValue(height);
+
+  const raise = useCallback(() => drop.set(withSpring(0, springs.sheet)), [drop]);
+  useEffect(raise, [raise]);
+
+  const close = useCallback(() => {
+    void Promise.resolve(mayClose?.() ?? true).then((allowed) => {
+      if (!allowed) return raise();
+      drop.set(
+        withTiming(height, { duration: durationsMs.close }, (finished) => {
+          if (finished) scheduleOnRN(goBack);
+        }),
+      );
+    });
+  }, [drop, height, mayClose, raise]);
+  useDismissKey(close);
+
+  const drag = Gesture.Pan()
+    .activeOffsetY(space.lg)
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) =>
+      scheduleOnRN(translationY > CLOSE_DISTANCE || velocityY > CLOSE_SPEED ? close : raise),
+    );
+
+  const fade = useAnimatedStyle(() => ({ opacity: 1 - drop.get() / height }));
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: insets.top + space.xxl }]}
+    >
+      <Animated.View style={[styles.scrim, fade]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.fill} />
+      </Animated.View>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        testID={testID}
+        onAccessibilityEscape={close}
+        style={[
+          styles.sheet,
+          fill && styles.fill,
+          { paddingBottom: Math.max(insets.bottom, space.md) },
+          slide,
+        ]}
+      >
+        <GestureDetector gesture={drag}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              {leading}
+              <View style={styles.fill}>
+                <Text role="heading" variant="title" numberOfLines={1}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text color={colors.textMuted} numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              {action}
+              <IconButton icon="close" label="Close" size={40} onPress={close} />
+            </View>
+          </View>
+        </GestureDetector>
+        {fill ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            keyboardDismissMode="interactive"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.floating,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 46,
+    height: 5,
+    marginTop: space.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.handle,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingLeft: space.xl,
+    paddingRight: space.md,
+  },
+  content: { gap: space.md, paddingHorizontal: space.xl, paddingVertical: space.sm },
+  footer: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.xl,
+    paddingTop: space.md,
+  },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { colors, typography } from '@/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: string;
+}
+
+/** Text follows the system's size up to here, which rows and the Deck's bands can still hold. */
+export const MAX_FONT_SCALE = 1.35;
+
+export function Text({
+  variant = 'body',
+  color = colors.text,
+  style,
+  ...rest
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color }, style]}
+      {...rest}
+    />
+  );
+}
