@@ -10,8 +10,7 @@ export interface NoticesState {
   /** Oldest first. */
   notices: Notice[];
   inform: (message: string) => void;
-  /** Shows a failure as "message: the cause's own message". */
-  fail: (message: string, cause?: unknown) => void;
+  fail: (message: string) => void;
   dismiss: (id: number) => void;
 }
 
@@ -34,8 +33,7 @@ export function createNoticesStore(): NoticesStore {
     return {
       notices: [],
       inform: (message) => show('info', message),
-      fail: (message, cause) =>
-        show('error', cause instanceof Error ? `${message}: ${cause.message}` : message),
+      fail: (message) => show('error', message),
       dismiss: (id) =>
         set(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== id) })),
     };

@@ -20,10 +20,12 @@ export const colors = {
   page: '#030305',
   card: tint('#0C0C14', 0.85),
   cardSolid: '#0A0A10',
+  cardCurrent: '#1B0636',
   sunken: '#050508',
   /** Bars, sheets and dialogs, which cover other content. */
   floating: '#12121C',
   scrim: tint('#040408', 0.8),
+  shade: tint(BLACK, 0.55),
   glassFaint: tint(WHITE, 0.03),
   glass: tint(WHITE, 0.07),
   hairline: tint(WHITE, 0.07),
