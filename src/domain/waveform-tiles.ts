@@ -1,0 +1,175 @@
+/**
+ * The scrolling waveform is a row of tiles, each drawn once and then only moved. A few around
+ * the playhead exist at a time, however long the track is.
+ */
+import { beatsBetween, type BeatGrid } from './beat-grid';
+import { heightsByLevel, type TrackWaveform } from './waveform-detail';
+import {
+  bandPaths,
+  COLUMN_DP,
+  columnHeights,
+  pointsForColumns,
+  type BandPaths,
+  type Columns,
+  type WaveformLook,
+} from './waveform-shape';
+
+/** A whole number of pixels at every screen density, so that tiles meet with no seam. */
+export const TILE_DP = 256;
+const TILE_COLUMNS = TILE_DP / COLUMN_DP;
+/** Kept ready on each side of the view: enough for the fastest glide between two redraws. */
+const SPARE_TILES = 2;
+const BEATS_PER_BAR = 4;
+const MIN_BEAT_GAP_DP = 10;
+/** Beyond this, stretched tiles look wrong, and the picture waits for new ones. */
+const MAX_STRETCH = 2.5;
+
+/** What tiles are drawn from. */
+export interface TileSource {
+  waveform: TrackWaveform | null;
+  grid: BeatGrid | null;
+  durationMs: number;
+  look: WaveformLook;
+  halfHeight: number;
+}
+
+export interface Tile {
+  /** The same for tiles that are shown together. */
+  layer: string;
+  index: number;
+  msPerDp: number;
+  look: WaveformLook;
+  /** Differs when the tile would be drawn differently. */
+  edition: string;
+  bands: BandPaths;
+  beatsX: number[];
+  barsX: number[];
+}
+
+/** What is in view: a time under the playhead, and a zoom. */
+export interface Viewport {
+  centreMs: number;
+  msPerDp: number;
+}
+
+/** A row of tiles, and the viewport that it was drawn for. */
+export interface TileRow extends Viewport {
+  layer: string;
+  first: number;
+  last: number;
+}
+
+export function tileAt(positionMs: number, msPerDp: number): number {
+  'worklet';
+  return Math.floor(positionMs / (msPerDp * TILE_DP));
+}
+
+/** During a pinch, tiles are stretched, and redrawn only each time the zoom halves or doubles. */
+export function drawnSpanMs(liveSpanMs: number, settledSpanMs: number): number {
+  'worklet';
+  return settledSpanMs * 2 ** Math.round(Math.log2(liveSpanMs / settledSpanMs));
+}
+
+function rowFills(row: TileRow, view: Viewport, width: number): boolean {
+  'worklet';
+  const stretch = row.msPerDp / view.msPerDp;
+  const halfMs = (width / 2) * view.msPerDp;
+  return (
+    Math.max(stretch, 1 / stretch) <= MAX_STRETCH &&
+    tileAt(view.centreMs - halfMs, row.msPerDp) >= row.first &&
+    tileAt(view.centreMs + halfMs, row.msPerDp) <= row.last
+  );
+}
+
+/** After a jump the old picture stays for the moment that new tiles take, so it is never blank. */
+export function viewportToShow(
+  wanted: Viewport,
+  shown: Viewport,
+  row: TileRow | null,
+  width: number,
+): Viewport {
+  'worklet';
+  if (!row || rowFills(row, wanted, width)) {
+    return wanted.centreMs === shown.centreMs && wanted.msPerDp === shown.msPerDp ? shown : wanted;
+  }
+  return rowFills(row, shown, width) ? shown : row;
+}
+
+/**
+ * The row to draw next. After a jump or a zoom it holds only what is in view, to be quick, and
+ * `complete` is false until a later row has added the spare tiles.
+ */
+export function planRow(
+  view: Viewport,
+  look: WaveformLook,
+  width: number,
+  previous: TileRow | null,
+): { row: TileRow; complete: boolean } {
+  const layer = `${look} ${view.msPerDp}`;
+  const centre = tileAt(view.centreMs, view.msPerDp);
+  // A pinch squeezes tiles by up to √2 before they are redrawn.
+  const inView = Math.ceil((Math.SQRT2 * width) / 2 / TILE_DP);
+  const complete =
+    previous?.layer === layer && centre >= previous.first - 1 && centre <= previous.last + 1;
+  const reach = inView + (complete ? SPARE_TILES : 0);
+  // Scratching to and fro across a tile's edge must not drop and redraw the outermost tile.
+  const first = complete && previous.first === centre - reach - 1 ? previous.first : centre - reach;
+  const last = complete && previous.last === centre + reach + 1 ? previous.last : centre + reach;
+  return { row: { ...view, layer, first, last }, complete };
+}
+
+/** A tile's columns and one more on each side, so that outlines join, cut to the track. */
+function tileColumns(index: number, msPerDp: number, durationMs: number): Columns {
+  const columnMs = msPerDp * COLUMN_DP;
+  const first = Math.max(0, index * TILE_COLUMNS - 1);
+  const end = Math.min(Math.ceil(durationMs / columnMs), (index + 1) * TILE_COLUMNS + 1);
+  return { first, count: Math.max(0, end - first), columnMs };
+}
+
+function editionOf({ waveform, grid, ...source }: TileSource, columns: Columns): string {
+  const { firstPoint, pointCount } = pointsForColumns(columns);
+  const ready = Math.min(pointCount, Math.max(0, (waveform?.readyPoints ?? 0) - firstPoint));
+  const parts = [ready, waveform?.fullLevel, grid?.firstBeatMs, grid?.beatMs];
+  return [...parts, source.durationMs, source.halfHeight].join();
+}
+
+async function drawTile(source: TileSource, row: TileRow, index: number): Promise<Tile> {
+  const { waveform, grid, durationMs, look, halfHeight } = source;
+  const { layer, msPerDp } = row;
+  const columns = tileColumns(index, msPerDp, durationMs);
+  const { firstPoint, pointCount } = pointsForColumns(columns);
+  const levels = (await waveform?.read(firstPoint, pointCount)) ?? new Uint8Array();
+  const heights = columnHeights(levels, columns, heightsByLevel(waveform?.fullLevel ?? 1));
+
+  const startMs = index * TILE_DP * msPerDp;
+  const lines = (every: number): number[] => {
+    if (!grid || (grid.beatMs * every) / msPerDp < MIN_BEAT_GAP_DP) return [];
+    const fromMs = columns.first * columns.columnMs;
+    const beats = beatsBetween(grid, fromMs, fromMs + columns.count * columns.columnMs, every);
+    return beats.map((beatMs) => (beatMs - startMs) / msPerDp);
+  };
+  return {
+    layer,
+    index,
+    msPerDp,
+    look,
+    edition: editionOf(source, columns),
+    bands: bandPaths(heights, look, columns.first * COLUMN_DP - index * TILE_DP, halfHeight),
+    beatsX: lines(1),
+    barsX: lines(BEATS_PER_BAR),
+  };
+}
+
+/** The row's tiles that show any of the track. Those in `drawn` that still hold are reused. */
+export async function drawRow(source: TileSource, row: TileRow, drawn: Tile[]): Promise<Tile[]> {
+  const tiles: Promise<Tile>[] = [];
+  const last = Math.min(row.last, tileAt(source.durationMs, row.msPerDp));
+  for (let index = Math.max(0, row.first); index <= last; index++) {
+    const edition = editionOf(source, tileColumns(index, row.msPerDp, source.durationMs));
+    const kept = drawn.find(
+      (tile) => tile.layer === row.layer && tile.index === index && tile.edition === edition,
+    );
+    tiles.push(kept ? Promise.resolve(kept) : drawTile(source, row, index));
+  }
+  return Promise.all(tiles);
+}
