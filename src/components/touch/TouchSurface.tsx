@@ -6,7 +6,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Touch } from '@/domain/touch';
 
 import { touchPath } from './touch-path';
-import { runOnTouchThread } from './touch-thread';
+import { runOnUiThread } from '@/lib/ui-thread';
 
 /** Worklets, called once for each finger and each point of its path. */
 export interface TouchHandlers {
@@ -76,7 +76,7 @@ export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): R
     [fingerIds, handlers],
   );
 
-  const cancel = useEffectEvent(() => runOnTouchThread(cancelFingers, fingerIds, handlers));
+  const cancel = useEffectEvent(() => runOnUiThread(cancelFingers, fingerIds, handlers));
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state !== 'active') cancel();

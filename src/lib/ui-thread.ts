@@ -1,0 +1,2 @@
+/** Runs a worklet on the thread that handles touches and draws. */
+export { scheduleOnUI as runOnUiThread } from 'react-native-worklets';
