@@ -52,3 +52,14 @@ export function paddedReader(
     return levels;
   };
 }
+
+/** The waveform of a track of which only the overview is at hand. */
+export function overviewOnly(overview: Float32Array, durationMs: number): TrackWaveform {
+  return {
+    pointCount: Math.ceil(durationMs / MS_PER_POINT),
+    readyPoints: 0,
+    fullLevel: LEVEL_COUNT - 1,
+    overview,
+    read: (_firstPoint, count) => Promise.resolve(new Uint8Array(count * BAND_COUNT)),
+  };
+}

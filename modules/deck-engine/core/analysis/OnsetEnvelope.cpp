@@ -23,14 +23,16 @@ void OnsetEnvelope::feed(const std::vector<float>& mono, std::vector<float>& flu
   while (spectrogram_.advance()) {
     float whole = 0;
     float bass = 0;
+    float total = 0;
     for (size_t bin = 1; bin < previous_.size(); ++bin) {
       // A root evens out loud and soft partials as a logarithm would, but alike at any volume.
       const float loudness = std::sqrt(spectrogram_.magnitudes()[bin]);
       whole += std::max(0.0f, loudness - previous_[bin]);
       if (bin == kBassBins) bass = whole;
+      total += loudness;
       previous_[bin] = loudness;
     }
-    flux.insert(flux.end(), {whole, bass});
+    flux.insert(flux.end(), {whole, bass, total});
   }
 }
 

@@ -1,0 +1,56 @@
+/** Picks the moments at which notes and drums start from the core's spectral flux. */
+import { FLUX_FRAMES_PER_SECOND, FLUX_VALUES_PER_FRAME } from './feature-blocks';
+import type { Work } from './sliced-work';
+
+const MS_PER_FRAME = 1000 / FLUX_FRAMES_PER_SECOND;
+/** A peak is judged against the mean of this many frames on either side. */
+const CONTEXT_FRAMES = 8;
+/** Noise and held tones ripple by less than this share of their loudness. */
+const LEAST_RISE = 0.04;
+/** The flux peaks this long before a click, which enters the window ahead of its centre. */
+const FLUX_LEAD_MS = 7;
+const FRAMES_PER_STEP = 200;
+/** Places within a frame, after the flux of the whole spectrum. */
+const BASS = 1;
+const LOUDNESS = 2;
+
+export interface Onset {
+  timeMs: number;
+  strength: number;
+  bassStrength: number;
+}
+
+function onsetAt(flux: Float32Array, frame: number): Onset | null {
+  const index = frame * FLUX_VALUES_PER_FRAME;
+  const peak = flux[index] ?? 0;
+  const before = flux[index - FLUX_VALUES_PER_FRAME] ?? 0;
+  const after = flux[index + FLUX_VALUES_PER_FRAME] ?? 0;
+  if (peak <= before || peak < after) return null;
+
+  const reach = CONTEXT_FRAMES * FLUX_VALUES_PER_FRAME;
+  let sum = 0;
+  for (let other = index - reach; other <= index + reach; other += FLUX_VALUES_PER_FRAME) {
+    sum += flux[other] ?? 0;
+  }
+  const mean = sum / (2 * CONTEXT_FRAMES + 1);
+  if (peak - mean <= (flux[index + LOUDNESS] ?? 0) * LEAST_RISE) return null;
+
+  const vertex = (after - before) / (2 * (2 * peak - before - after));
+  return {
+    timeMs: (frame + vertex) * MS_PER_FRAME + FLUX_LEAD_MS,
+    strength: peak - mean,
+    // Bass takes longer to build than the click that starts it.
+    bassStrength: (flux[index + BASS] ?? 0) + (flux[index + BASS + FLUX_VALUES_PER_FRAME] ?? 0),
+  };
+}
+
+/** In order of time. */
+export function* pickOnsets(flux: Float32Array): Work<Onset[]> {
+  const onsets: Onset[] = [];
+  for (let frame = 0; frame * FLUX_VALUES_PER_FRAME < flux.length; frame++) {
+    const onset = onsetAt(flux, frame);
+    if (onset) onsets.push(onset);
+    if (frame % FRAMES_PER_STEP === 0) yield;
+  }
+  return onsets;
+}
