@@ -32,6 +32,19 @@ export const MIGRATIONS: readonly string[] = [
   );
   CREATE INDEX tracks_by_size ON tracks (sizeBytes);
 
+  -- Audio files that are being imported or deleted: the only ones that clean-up may remove.
+  CREATE TABLE loose_audio (fileUri TEXT PRIMARY KEY NOT NULL);
+  CREATE TRIGGER track_added AFTER INSERT ON tracks BEGIN
+    DELETE FROM loose_audio WHERE fileUri = NEW.fileUri;
+  END;
+  CREATE TRIGGER track_restored AFTER UPDATE OF fileUri ON tracks BEGIN
+    DELETE FROM loose_audio WHERE fileUri = NEW.fileUri;
+    REPLACE INTO loose_audio VALUES (OLD.fileUri);
+  END;
+  CREATE TRIGGER track_deleted AFTER DELETE ON tracks BEGIN
+    REPLACE INTO loose_audio VALUES (OLD.fileUri);
+  END;
+
   CREATE TABLE cue_points (
     id TEXT PRIMARY KEY NOT NULL,
     trackId TEXT NOT NULL REFERENCES tracks ON DELETE CASCADE,

@@ -47,6 +47,10 @@ export interface TrackRepository {
   update(id: string, change: TrackChange): Promise<void>;
   /** Cues, loops, deck states, list entries and queue items go with their tracks. */
   remove(ids: string[]): Promise<void>;
+  /** An audio file is loose before a track takes it, and again after the track lets it go. */
+  markLoose(fileUri: string): Promise<void>;
+  listLoose(): Promise<string[]>;
+  forgetLoose(): Promise<void>;
 }
 
 const bytesOf = (floats: Float32Array): Uint8Array => new Uint8Array(floats.slice().buffer);
@@ -100,5 +104,14 @@ export function createTrackRepository(sql: Sql): TrackRepository {
       sql.run('DELETE FROM tracks WHERE id IN (SELECT value FROM json_each(?))', [
         JSON.stringify(ids),
       ]),
+
+    markLoose: (fileUri) => sql.run('INSERT INTO loose_audio VALUES (?)', [fileUri]),
+
+    async listLoose() {
+      const rows = await sql.all<Pick<Track, 'fileUri'>>('SELECT fileUri FROM loose_audio');
+      return rows.map((row) => row.fileUri);
+    },
+
+    forgetLoose: () => sql.run('DELETE FROM loose_audio'),
   };
 }

@@ -26,7 +26,7 @@ async function handleAt(path: string, create = false): Promise<FileSystemFileHan
   return folder.getFileHandle(name, { create });
 }
 
-const storedFile = async (path: string): Promise<File> => (await handleAt(path)).getFile();
+export const storedFile = async (path: string): Promise<File> => (await handleAt(path)).getFile();
 
 function nullIfMissing(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;

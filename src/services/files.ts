@@ -38,3 +38,10 @@ export interface Files {
   /** A file that is already gone is not an error. */
   remove(path: string): Promise<void>;
 }
+
+export interface AudioPicker {
+  /** Opens the system picker. Nothing comes back if the user leaves it. */
+  pick(): Promise<PickedFile[]>;
+  /** Lets go of a file that will not be read again. */
+  release(file: PickedFile): void;
+}

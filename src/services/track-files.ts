@@ -11,8 +11,11 @@ export const audioPath = (id: string): string => `${AUDIO_FOLDER}/${id}`;
 export const artworkPath = (id: string): string => `${ARTWORK_FOLDER}/${id}.jpg`;
 export const waveformPath = (trackId: string): string => `${WAVEFORM_FOLDER}/${trackId}`;
 
-export function pathsOf(track: Pick<Track, 'id' | 'fileUri' | 'artworkUri'>): string[] {
-  const paths = [track.fileUri, track.fileUri + SEEK_INDEX_SUFFIX, waveformPath(track.id)];
+/** An audio file and its seek index. */
+export const audioPathsOf = (fileUri: string): string[] => [fileUri, fileUri + SEEK_INDEX_SUFFIX];
+
+export function pathsOf(track: Track): string[] {
+  const paths = [...audioPathsOf(track.fileUri), waveformPath(track.id)];
   return track.artworkUri ? [...paths, track.artworkUri] : paths;
 }
 
@@ -25,10 +28,29 @@ export async function discard(files: Files, paths: (string | null)[]): Promise<b
   return allRemoved;
 }
 
+interface Strays {
+  /** What an interrupted import, analysis, edit or delete left behind. */
+  leftovers: string[];
+  /** Music that the database has never heard of, as when the database itself was lost. */
+  unknownAudio: string[];
+}
+
 /** The stored files that belong to none of these tracks. */
-export async function findStrays(files: Files, tracks: readonly Track[]): Promise<string[]> {
+export async function findStrays(
+  files: Files,
+  tracks: readonly Track[],
+  looseAudio: string[],
+): Promise<Strays> {
   const owned = new Set(tracks.flatMap(pathsOf));
-  const folders = [AUDIO_FOLDER, ARTWORK_FOLDER, WAVEFORM_FOLDER];
-  const stored = await Promise.all(folders.map((folder) => files.list(folder)));
-  return stored.flat().filter((path) => !owned.has(path));
+  const loose = new Set(looseAudio);
+  const strays: Strays = { leftovers: [], unknownAudio: [] };
+  for (const folder of [AUDIO_FOLDER, ARTWORK_FOLDER, WAVEFORM_FOLDER]) {
+    for (const path of await files.list(folder)) {
+      if (owned.has(path)) continue;
+      // Audio has no extension: a name with one is an index, or a browser's half-written copy.
+      const isUnknown = folder === AUDIO_FOLDER && !path.includes('.') && !loose.has(path);
+      strays[isUnknown ? 'unknownAudio' : 'leftovers'].push(path);
+    }
+  }
+  return strays;
 }

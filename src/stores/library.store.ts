@@ -6,7 +6,14 @@ import { UserError } from '@/domain/user-error';
 import { newId } from '@/lib/id';
 import { createSerial } from '@/lib/serial';
 import type { Files } from '@/services/files';
-import { artworkPath, discard, findStrays, pathsOf } from '@/services/track-files';
+import {
+  artworkPath,
+  audioPath,
+  audioPathsOf,
+  discard,
+  findStrays,
+  pathsOf,
+} from '@/services/track-files';
 
 export type AnalysisChange = Pick<
   TrackChange,
@@ -24,6 +31,9 @@ export interface LibraryState {
   load: () => Promise<void>;
   readLyrics: (id: string) => Promise<string | null>;
   readPeaks: (id: string) => Promise<Float32Array | null>;
+  /** The path for a new audio file. Unless a track takes it, the next start removes the file. */
+  reserveAudioPath: (id: string) => Promise<string>;
+  findAlike: (sizeBytes: number, fingerprint: number) => Promise<Track[]>;
   /** These four reject if nothing was saved. */
   addTrack: (track: Track, content: TrackContent) => Promise<void>;
   restoreFile: (id: string, fileUri: string) => Promise<void>;
@@ -39,6 +49,8 @@ export interface LibraryState {
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
+
+const TRACK_IS_GONE = 'This track is no longer in your library';
 
 interface LibraryDeps {
   repository: TrackRepository;
@@ -70,6 +82,18 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
         return before;
       });
 
+    async function sweep(): Promise<void> {
+      const looseAudio = await repository.listLoose();
+      const { leftovers } = await findStrays(files, get().tracks, looseAudio);
+      const allRemoved = await discard(files, leftovers);
+      if (allRemoved && looseAudio.length > 0) await repository.forgetLoose();
+    }
+
+    async function discardUnknownAudio(): Promise<void> {
+      const { unknownAudio } = await findStrays(files, get().tracks, await repository.listLoose());
+      await discard(files, unknownAudio);
+    }
+
     async function deleteWhere(isDoomed: (track: Track) => boolean): Promise<boolean> {
       const deleted = await serial(async () => {
         const doomed = get().tracks.filter(isDoomed);
@@ -94,15 +118,24 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
       byId: new Map(),
 
       async load() {
-        const tracks = await repository.list();
-        const strays = await findStrays(files, tracks).catch(() => []);
-        show(tracks);
-        await discard(files, strays);
+        show(await repository.list());
+        // The Library shows meanwhile. New files wait their turn, so none is taken for a stray.
+        serial(sweep).catch(console.warn);
       },
 
       readLyrics: (id) => repository.readLyrics(id),
 
       readPeaks: (id) => repository.readPeaks(id),
+
+      async reserveAudioPath(id) {
+        await serial(() => repository.markLoose(audioPath(id)));
+        return audioPath(id);
+      },
+
+      async findAlike(sizeBytes, fingerprint) {
+        const ids = await repository.findAlike(sizeBytes, fingerprint);
+        return ids.flatMap((id) => get().byId.get(id) ?? []);
+      },
 
       addTrack: (track, content) =>
         serial(async () => {
@@ -115,7 +148,8 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
           fileUri,
           analysisState: analysisState === 'failed' ? 'pending' : analysisState,
         }));
-        if (!before) throw new UserError('The track was deleted');
+        if (!before) throw new UserError(TRACK_IS_GONE);
+        await discard(files, audioPathsOf(before.fileUri));
       },
 
       saveAnalysis: async (id, change) => void (await update(id, () => change)),
@@ -123,10 +157,10 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
       async editTrack(id, edit, artwork) {
         const artworkUri = artwork ? artworkPath(newId()) : null;
         try {
-          if (artwork && artworkUri) await files.write(artworkUri, artwork);
+          if (artwork && artworkUri) await serial(() => files.write(artworkUri, artwork));
           const change = artwork === undefined ? edit : { ...edit, artworkUri };
           const before = await update(id, () => change);
-          if (!before) throw new UserError('This track is no longer in your library');
+          if (!before) throw new UserError(TRACK_IS_GONE);
           if (artwork !== undefined) await discard(files, [before.artworkUri]);
         } catch (error) {
           await discard(files, [artworkUri]);
@@ -141,7 +175,11 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
 
       deleteTrack: (id) => deleteWhere((track) => track.id === id),
 
-      deleteAll: () => deleteWhere(() => true),
+      async deleteAll() {
+        const deleted = await deleteWhere(() => true);
+        if (deleted) await serial(discardUnknownAudio).catch(console.warn);
+        return deleted;
+      },
 
       onDeleted(listener) {
         deletionListeners.add(listener);

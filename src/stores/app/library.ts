@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { database } from '@/db/app-database';
 import { createTrackRepository } from '@/db/track.repository';
 import { files } from '@/services/files.service';
+import { removeSharedCopy } from '@/services/sharing.service';
 import { createLibraryStore, type LibraryState } from '../library.store';
 import { noticesStore } from './notices';
 
@@ -10,6 +11,8 @@ export const libraryStore = createLibraryStore({
   files,
   reportError: noticesStore.getState().fail,
 });
+
+libraryStore.getState().onDeleted(removeSharedCopy);
 
 export const useLibrary = <T>(selector: (state: LibraryState) => T): T =>
   useStore(libraryStore, selector);
