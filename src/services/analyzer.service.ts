@@ -1,6 +1,10 @@
 import type { FileInspector } from '@deck-engine/host';
 import { createSlicer } from '@/domain/analysis/sliced-work';
-import { TrackFeatures, type MusicalFacts, type MusicalTags } from '@/domain/analysis/track-features';
+import {
+  TrackFeatures,
+  type MusicalFacts,
+  type MusicalTags,
+} from '@/domain/analysis/track-features';
 import type { TrackWaveform } from '@/domain/waveform-detail';
 
 /** Often enough to watch the waveform fill in, and seldom enough to redraw it each time. */

@@ -27,9 +27,14 @@ export function createWaveformCache(files: Files, capacityBytes = CAPACITY_BYTES
   /** Sizes by path, the least recently used first. */
   async function readUsage(): Promise<Map<string, number>> {
     const stat = await files.stat(USAGE_PATH);
-    const text = stat ? new TextDecoder().decode(await files.read(USAGE_PATH, 0, stat.sizeBytes)) : '';
+    const text = stat
+      ? new TextDecoder().decode(await files.read(USAGE_PATH, 0, stat.sizeBytes))
+      : '';
     // What follows the last line break is empty, or was cut short.
-    const lines = text.split('\n').slice(0, -1).map((line) => line.split(' '));
+    const lines = text
+      .split('\n')
+      .slice(0, -1)
+      .map((line) => line.split(' '));
     return new Map(lines.map(([path = '', size]) => [path, Number(size)]));
   }
 
@@ -59,7 +64,8 @@ export function createWaveformCache(files: Files, capacityBytes = CAPACITY_BYTES
         if (size < HEADER_BYTES) return null;
         const header = new Uint8Array(await files.read(path, 0, HEADER_BYTES));
         const [version, pointCount = 0, fullLevel = 0] = new Uint32Array(header.buffer);
-        if (version !== FORMAT_VERSION || size !== HEADER_BYTES + pointCount * BAND_COUNT) return null;
+        if (version !== FORMAT_VERSION || size !== HEADER_BYTES + pointCount * BAND_COUNT)
+          return null;
         // On a full disk the order of use goes stale, but the waveform still shows.
         await noteUse(await readUsage(), path, size).catch(console.warn);
         const read = paddedReader(pointCount, (offset, length) =>

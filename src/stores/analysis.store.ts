@@ -66,8 +66,12 @@ export function createAnalysisStore(deps: AnalysisDeps): AnalysisStore {
   let started = false;
 
   const trackOf = (id: string): Track | undefined => library.getState().byId.get(id);
-  const wantedIds = (): string[] => [...[...watchers].map(({ trackId }) => trackId), ...priorityIds];
-  const isPending = (track: Track): boolean => track.analysisState === 'pending' && !unsaved.has(track.id);
+  const wantedIds = (): string[] => [
+    ...[...watchers].map(({ trackId }) => trackId),
+    ...priorityIds,
+  ];
+  const isPending = (track: Track): boolean =>
+    track.analysisState === 'pending' && !unsaved.has(track.id);
 
   function show(trackId: string, waveform: TrackWaveform): void {
     waveforms.set(trackId, waveform);
@@ -93,10 +97,13 @@ export function createAnalysisStore(deps: AnalysisDeps): AnalysisStore {
       const analysis = await analyzer.analyze(files.engineUri(track.fileUri), {
         tags: { bpm: track.bpmDetected, key: track.keyDetected },
         signal,
-        onWaveform: (waveform) => show(id, { ...waveform, overview: (stored ?? waveform).overview }),
+        onWaveform: (waveform) =>
+          show(id, { ...waveform, overview: (stored ?? waveform).overview }),
       });
       // With no room to cache it, the waveform is made again whenever it is wanted.
-      await cache.save(id, analysis.levels, analysis.waveform.fullLevel, wantedIds()).catch(console.warn);
+      await cache
+        .save(id, analysis.levels, analysis.waveform.fullLevel, wantedIds())
+        .catch(console.warn);
       if (isNew) await save(id, changeFrom(analysis));
       evicted.delete(id);
     } catch {
@@ -155,7 +162,10 @@ export function createAnalysisStore(deps: AnalysisDeps): AnalysisStore {
       return job?.trackId === id || (!!known && known.readyPoints === known.pointCount);
     };
     if (!track || track.analysisState === 'pending' || isSettled()) return;
-    const [cached, overview] = await Promise.all([cache.open(id), library.getState().readPeaks(id)]);
+    const [cached, overview] = await Promise.all([
+      cache.open(id),
+      library.getState().readPeaks(id),
+    ]);
     if (!overview || isSettled() || !wantedIds().includes(id)) return;
     show(id, cached ? { ...cached, overview } : overviewOnly(overview, track.durationMs));
     if (!cached && track.analysisState === 'done') evicted.add(id);

@@ -25,12 +25,17 @@ const LEAST_CATCH = 1.5;
 const LEAST_SHARE_FOLLOWING = 0.7;
 const ONSETS_PER_STEP = 500;
 
-function* fold(onsets: Onset[], beatMs: number, binCount: number, endMs = Infinity): Work<Float64Array> {
+function* fold(
+  onsets: Onset[],
+  beatMs: number,
+  binCount: number,
+  endMs = Infinity,
+): Work<Float64Array> {
   const bins = new Float64Array(binCount);
   let count = 0;
-  for (const { timeMs, strength } of onsets) {
+  for (const { timeMs, accent } of onsets) {
     if (timeMs > endMs) break;
-    addAt(bins, ((timeMs / beatMs) % 1) * binCount, strength);
+    addAt(bins, ((timeMs / beatMs) % 1) * binCount, accent);
     if (count++ % ONSETS_PER_STEP === 0) yield;
   }
   return bins;
@@ -62,7 +67,9 @@ export function* refineTempo(onsets: Onset[], roughBpm: number): Work<number> {
     const stepBpm = (bpm * CANDIDATE_DRIFT_MS) / heardMs;
     let best = { bpm, sharpness: 0 };
     for (let candidate = bpm - reachBpm; candidate <= bpm + reachBpm; candidate += stepBpm) {
-      const sharpness = sharpnessOf(yield* fold(onsets, MS_PER_MINUTE / candidate, binCount, spanMs));
+      const sharpness = sharpnessOf(
+        yield* fold(onsets, MS_PER_MINUTE / candidate, binCount, spanMs),
+      );
       if (sharpness > best.sharpness) best = { bpm: candidate, sharpness };
     }
     if (spanMs >= lastMs) return best.bpm;
@@ -81,16 +88,19 @@ function* findPhaseMs(onsets: Onset[], beatMs: number): Work<number> {
   return (best.position / bins.length) * beatMs;
 }
 
-/** The share of the music, by the strength of its onsets, in passages that follow the grid. */
+/** The share of the music, by the accents of its onsets, in passages that follow the grid. */
 function* shareFollowing(onsets: Onset[], beatMs: number, phaseMs: number): Work<number> {
   const leastShareOnBeat = (LEAST_CATCH * 2 * ON_BEAT_MS) / beatMs;
   const passages: { onBeat: number; all: number }[] = [];
   let count = 0;
-  for (const { timeMs, strength } of onsets) {
-    const passage = (passages[Math.floor(timeMs / beatMs / BEATS_PER_PASSAGE)] ??= { onBeat: 0, all: 0 });
+  for (const { timeMs, accent } of onsets) {
+    const passage = (passages[Math.floor(timeMs / beatMs / BEATS_PER_PASSAGE)] ??= {
+      onBeat: 0,
+      all: 0,
+    });
     const beats = (timeMs - phaseMs) / beatMs;
-    if (Math.abs(beats - Math.round(beats)) * beatMs <= ON_BEAT_MS) passage.onBeat += strength;
-    passage.all += strength;
+    if (Math.abs(beats - Math.round(beats)) * beatMs <= ON_BEAT_MS) passage.onBeat += accent;
+    passage.all += accent;
     if (count++ % ONSETS_PER_STEP === 0) yield;
   }
   let following = 0;

@@ -2,7 +2,7 @@
 
 export const BIN_MS = 4;
 /** Notes that are meant to fall together come within about 16 ms of each other. */
-const BLUR_BINS = 4;
+export const BLUR_BINS = 4;
 
 /** Shares a weight between the two bins around a position. The last bin wraps to the first. */
 export function addAt(bins: Float64Array, position: number, weight: number): void {

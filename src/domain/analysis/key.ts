@@ -5,7 +5,7 @@ import { CHROMA_BINS } from './feature-blocks';
 const PITCH_CLASSES = 12;
 const BINS_PER_SEMITONE = CHROMA_BINS / PITCH_CLASSES;
 /** Noise and speech spread evenly, a third to each bin of a semitone. Notes gather in one. */
-const LEAST_SHARE_IN_TUNE = 0.37;
+const LEAST_SHARE_IN_TUNE = 0.42;
 
 /** The weight of each degree above the tonic: Krumhansl's, as Sha'ath (2011) adapted them to audio. */
 const PROFILES: [Mode, number[]][] = [
@@ -35,11 +35,13 @@ function pitchClassesInTune(chroma: number[]): number[] {
     .reduce((best, tuning) => (sumOf(tuning) > sumOf(best) ? tuning : best));
 }
 
-/** A Camelot code from a track's summed chroma, or null if it has no steady pitches. */
-export function estimateKey(chroma: number[]): string | null {
-  const pitches = pitchClassesInTune(chroma);
-  if (sumOf(pitches) <= sumOf(chroma) * LEAST_SHARE_IN_TUNE) return null;
+export function hasSteadyPitches(chroma: number[]): boolean {
+  return sumOf(pitchClassesInTune(chroma)) > sumOf(chroma) * LEAST_SHARE_IN_TUNE;
+}
 
+/** The likeliest Camelot code for a track's summed chroma. */
+export function estimateKey(chroma: number[]): string {
+  const pitches = pitchClassesInTune(chroma);
   const candidates = PROFILES.flatMap(([mode, profile]) => {
     const weights = standardised(profile);
     return pitches.map((_, tonic) => ({

@@ -10,14 +10,16 @@ const LEAST_RISE = 0.04;
 /** The flux peaks this long before a click, which enters the window ahead of its centre. */
 const FLUX_LEAD_MS = 7;
 const FRAMES_PER_STEP = 200;
-/** Places within a frame, after the flux of the whole spectrum. */
-const BASS = 1;
+/** Places within a frame, after the flux by bin. */
+const BY_OCTAVE = 1;
 const LOUDNESS = 2;
 
 export interface Onset {
   timeMs: number;
+  /** How sharply it stands out, which is greatest for hi-hats and snares. */
   strength: number;
-  bassStrength: number;
+  /** How much it is felt, which is greatest for kicks and chords. */
+  accent: number;
 }
 
 function onsetAt(flux: Float32Array, frame: number): Onset | null {
@@ -39,8 +41,7 @@ function onsetAt(flux: Float32Array, frame: number): Onset | null {
   return {
     timeMs: (frame + vertex) * MS_PER_FRAME + FLUX_LEAD_MS,
     strength: peak - mean,
-    // Bass takes longer to build than the click that starts it.
-    bassStrength: (flux[index + BASS] ?? 0) + (flux[index + BASS + FLUX_VALUES_PER_FRAME] ?? 0),
+    accent: flux[index + BY_OCTAVE] ?? 0,
   };
 }
 

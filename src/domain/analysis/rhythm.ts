@@ -34,6 +34,8 @@ function* refineTag(onsets: Onset[], taggedBpm: number): Work<number> {
 
 export function* findRhythm(flux: Float32Array, taggedBpm: number | null): Work<Rhythm> {
   const onsets = yield* pickOnsets(flux);
-  const bpm = yield* taggedBpm === null ? measureBpm(onsets, USUAL_RANGE) : refineTag(onsets, taggedBpm);
+  const bpm = yield* taggedBpm === null
+    ? measureBpm(onsets, USUAL_RANGE)
+    : refineTag(onsets, taggedBpm);
   return { bpm, firstBeatMs: bpm === null ? null : yield* findFirstBeatMs(onsets, bpm) };
 }

@@ -2,7 +2,7 @@
  * The tempo, to about half a percent: a comb over the autocorrelation of the onsets, weighted by
  * the tempos at which people tap.
  */
-import { addAt, BIN_MS, densityAt } from './histogram';
+import { addAt, BIN_MS, BLUR_BINS, densityAt } from './histogram';
 import type { Onset } from './onsets';
 import type { Work } from './sliced-work';
 
@@ -16,8 +16,9 @@ const PREFERRED_BPM = 125;
 const PREFERENCE_WIDTH_OCTAVES = 0.85;
 /** The comb against the mean of all lags. Speech comes to about 1, and loose playing to 2 or more. */
 const LEAST_CLARITY = 1.8;
-/** With fewer, or closer together, onsets fall into some tempo by chance. */
-const LEAST_ONSETS = 12;
+/** Few onsets are clear by luck, so the comb must also pass chance by this many deviations. */
+const LEAST_DEVIATIONS = 8;
+/** In less than this, a rhythm has hardly repeated. */
 const LEAST_SPAN_MS = 5000;
 const ONSETS_PER_STEP = 25;
 const CANDIDATES_PER_STEP = 25;
@@ -61,7 +62,7 @@ const preferenceFor = (bpm: number): number =>
 /** Null if the onsets keep no tempo in the range. */
 export function* estimateTempo(onsets: Onset[], range: TempoRange): Work<number | null> {
   const spanMs = (onsets.at(-1)?.timeMs ?? 0) - (onsets[0]?.timeMs ?? 0);
-  if (onsets.length < LEAST_ONSETS || spanMs < LEAST_SPAN_MS) return null;
+  if (spanMs < LEAST_SPAN_MS) return null;
 
   const longestLagMs = ((Math.max(...COMB_BEATS) + 0.5) * MS_PER_MINUTE) / range.slowestBpm;
   const lags = yield* autocorrelate(onsets, longestLagMs);
@@ -72,5 +73,9 @@ export function* estimateTempo(onsets: Onset[], range: TempoRange): Work<number 
     if (++tried % CANDIDATES_PER_STEP === 0) yield;
   }
   const chance = lags.reduce((sum, weight) => sum + weight, 0) / lags.length;
-  return combAt(lags, best.bpm) > chance * LEAST_CLARITY ? best.bpm : null;
+  const clarity = combAt(lags, best.bpm) / chance;
+  // Random onsets would leave about this many intervals under the comb, give or take its root.
+  const luckyIntervals = (onsets.length ** 2 * COMB_BEATS.length * BLUR_BINS * BIN_MS) / spanMs;
+  const deviations = (clarity - 1) * Math.sqrt(luckyIntervals);
+  return clarity >= LEAST_CLARITY && deviations >= LEAST_DEVIATIONS ? best.bpm : null;
 }

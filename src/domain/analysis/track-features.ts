@@ -6,7 +6,7 @@ import {
   FLUX_FRAMES_PER_SECOND,
   FLUX_VALUES_PER_FRAME,
 } from './feature-blocks';
-import { estimateKey } from './key';
+import { estimateKey, hasSteadyPitches } from './key';
 import { findRhythm, type Rhythm } from './rhythm';
 import type { Work } from './sliced-work';
 import { WaveformBuilder } from './waveform-builder';
@@ -50,6 +50,9 @@ export class TrackFeatures {
 
   *conclude(tags: MusicalTags): Work<MusicalFacts> {
     const rhythm = yield* findRhythm(this.flux, tags.bpm);
-    return { ...rhythm, key: tags.key ?? estimateKey(this.chroma) };
+    yield;
+    // Drums can bury the notes of dance music, so a beat is also a sign that there is a key.
+    const isMusic = rhythm.bpm !== null || hasSteadyPitches(this.chroma);
+    return { ...rhythm, key: tags.key ?? (isMusic ? estimateKey(this.chroma) : null) };
   }
 }

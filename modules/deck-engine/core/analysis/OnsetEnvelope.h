@@ -6,8 +6,8 @@
 
 namespace deck {
 
-// Spectral flux: how much new sound starts in each frame, in the whole spectrum and in the bass.
-// A third value, the loudness of the whole frame, gives them a scale.
+// Spectral flux: how much new sound starts in each frame, first with every bin counting alike,
+// then with every octave, so that a kick outweighs a hi-hat. The third value is the loudness.
 class OnsetEnvelope {
  public:
   static constexpr int kFramesPerSecond = 100;
