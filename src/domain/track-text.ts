@@ -30,7 +30,10 @@ export function titleFromFileName(fileName: string): string {
 /** "Artist - Title.mp3", in a form that every file system takes as one visible file. */
 export function sharedFileName({ artist, title, format }: Track): string {
   const name = (artist ? `${artist} - ${title}` : title)
-    .replace(/[/\\:*?"<>|]/g, '_')
+    // expo-file-system leaves brackets and carets as they are in a URI, which Android rejects.
+    .replace(/\[/g, '(')
+    .replace(/\]/g, ')')
+    .replace(/[/\\:*?"<>|^]/g, '_')
     .replace(/^[.\s]+/, '');
   return `${cutTo(name, MAX_FILE_NAME_LENGTH) || 'Track'}.${format}`;
 }

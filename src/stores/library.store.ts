@@ -20,6 +20,9 @@ export type AnalysisChange = Pick<
   'analysisState' | 'durationMs' | 'bpmDetected' | 'firstBeatMs' | 'keyDetected' | 'waveformPeaks'
 >;
 
+/** A new JPEG, null to remove the picture, or undefined to keep it. */
+export type ArtworkChange = Uint8Array | null | undefined;
+
 /** Given the ids of deleted tracks. Their files stay until what it returns has settled. */
 type DeletionListener = (ids: ReadonlySet<string>) => Promise<void> | void;
 
@@ -38,8 +41,7 @@ export interface LibraryState {
   addTrack: (track: Track, content: TrackContent) => Promise<void>;
   restoreFile: (id: string, fileUri: string) => Promise<void>;
   saveAnalysis: (id: string, change: AnalysisChange) => Promise<void>;
-  /** `artwork` is a new JPEG, null to remove the picture, or left out to keep it. */
-  editTrack: (id: string, edit: TrackEdit, artwork?: Uint8Array | null) => Promise<void>;
+  editTrack: (id: string, edit: TrackEdit, artwork?: ArtworkChange) => Promise<void>;
   countPlay: (id: string) => Promise<void>;
   /** These two report a failure themselves, and resolve to whether the tracks are gone. */
   deleteTrack: (id: string) => Promise<boolean>;
@@ -77,8 +79,10 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
         if (!before) return null;
         const change = changeOf(before);
         await repository.update(id, change);
-        const { lyrics: _lyrics, waveformPeaks: _peaks, ...fields } = change;
-        show(get().tracks.map((track) => (track === before ? { ...track, ...fields } : track)));
+        const after = { ...before, ...change };
+        delete after.lyrics;
+        delete after.waveformPeaks;
+        show(get().tracks.map((track) => (track === before ? after : track)));
         return before;
       });
 
