@@ -14,3 +14,12 @@ export function summariseTracks(tracks: readonly Pick<Track, 'durationMs'>[]): s
   const totalMs = tracks.reduce((sum, track) => sum + track.durationMs, 0);
   return `${countTracks(tracks.length)} · ${formatTotalTime(totalMs)}`;
 }
+
+const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
+
+/** "8.4 MB", in thousands as phones count their storage. */
+export function formatBytes(bytes: number): string {
+  const rounded = Number(bytes.toPrecision(3));
+  const power = Math.floor(Math.log10(Math.max(1, rounded)) / 3);
+  return `${Number((rounded / 1000 ** power).toFixed(2))} ${BYTE_UNITS[power]}`;
+}

@@ -1,0 +1,26 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
+
+import { Wash } from '@/components/ui/Wash';
+import { FloatingBars } from '@/navigation/FloatingBars';
+import { TabBar } from '@/navigation/TabBar';
+
+// Off by default in browsers, where the tabs would then show through one another.
+enableScreens();
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <>
+      <Wash trackId={null} />
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) => (
+          <FloatingBars>
+            <TabBar state={state} navigation={navigation} />
+          </FloatingBars>
+        )}
+      />
+    </>
+  );
+}

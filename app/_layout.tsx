@@ -1,0 +1,27 @@
+import { SplashScreen } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppFrame } from '@/components/startup/AppFrame';
+import { StartupGate } from '@/components/startup/StartupGate';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Notices } from '@/components/ui/Notices';
+import { RootStack } from '@/navigation/RootStack';
+import { startApp } from '@/stores/app/startup';
+
+/** A sheet that is opened by a link, or by a reload, still has the tabs beneath it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+void SplashScreen.preventAutoHideAsync();
+void startApp();
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppFrame>
+      <StartupGate>
+        <RootStack />
+        <Notices />
+        <ConfirmDialog />
+      </StartupGate>
+    </AppFrame>
+  );
+}

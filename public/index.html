@@ -1,0 +1,45 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="dark" />
+    <meta name="theme-color" content="#030305" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        /* A drag on the waveform must never become pull-to-refresh or swipe-to-go-back. */
+        overscroll-behavior: none;
+        background: #030305;
+        -webkit-tap-highlight-color: transparent;
+        -webkit-touch-callout: none;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      :focus-visible {
+        outline: 2px solid #b388ff;
+        outline-offset: -2px;
+      }
+      :where(:focus-visible:not(input, textarea)) {
+        border-radius: 14px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Local DJ needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
