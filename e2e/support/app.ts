@@ -1,5 +1,6 @@
 import { expect, test as base, type Locator, type Page } from '@playwright/test';
 
+import { tapOutput } from './audio';
 import { Fingers } from './fingers';
 import { queryDatabase, storedFiles } from './storage';
 
@@ -116,5 +117,8 @@ export const test = base.extend<{ app: App; faults: string[] }>({
     },
     { auto: true },
   ],
-  app: ({ page }, provide) => provide(new App(page)),
+  app: async ({ page }, provide) => {
+    await tapOutput(page);
+    await provide(new App(page));
+  },
 });

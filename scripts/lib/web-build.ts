@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { buildWebEngine } from './build-web-engine';
 import { filesUnder, hashOfFiles, projectPath } from './project';
 
 const OUTPUT = projectPath('dist');
@@ -21,7 +22,7 @@ function sourceHash(): string {
 
 /** Writes the browser app to dist/, unless it is there already for these sources. */
 export async function buildWeb(): Promise<string> {
-  await Promise.resolve();
+  await buildWebEngine();
   const hash = sourceHash();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return OUTPUT;
 
