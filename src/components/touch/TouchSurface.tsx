@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useMemo, type ReactElement, type Ref } from 'react';
-import { AppState, StyleSheet, View, type ViewProps } from 'react-native';
+import { AppState, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
@@ -21,6 +21,12 @@ interface TouchSurfaceProps extends ViewProps {
   handlers: TouchHandlers;
   ref?: Ref<View>;
 }
+
+/**
+ * On iOS a manual gesture stays active after its touches are cancelled. Elsewhere the cancel is
+ * itself a change of state, and another must not start inside it.
+ */
+const OUTLIVES_CANCEL = Platform.OS === 'ios';
 
 function cancelFingers(fingerIds: SharedValue<number[]>, handlers: TouchHandlers): void {
   'worklet';
@@ -70,8 +76,7 @@ export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): R
           'worklet';
           if (fingerIds.get().length === 0) return;
           cancelFingers(fingerIds, handlers);
-          // On iOS a manual gesture stays active after its touches are cancelled.
-          manager.end();
+          if (OUTLIVES_CANCEL) manager.end();
         }),
     [fingerIds, handlers],
   );
