@@ -63,13 +63,14 @@ OpenedReader openByContent(ByteSource& source, const std::vector<uint8_t>& saved
 
 }  // namespace
 
+bool isPlayable(const AudioReader& reader) {
+  return reader.frames() > 0 && reader.sampleRate() >= kLowestSampleRate &&
+         reader.sampleRate() <= kHighestSampleRate;
+}
+
 OpenedReader openReader(ByteSource& source, const std::vector<uint8_t>& savedIndex) {
   OpenedReader opened = openByContent(source, savedIndex);
-  const AudioReader* reader = opened.reader.get();
-  const bool playable = reader && reader->frames() > 0 &&
-                        reader->sampleRate() >= kLowestSampleRate &&
-                        reader->sampleRate() <= kHighestSampleRate;
-  return playable ? std::move(opened) : OpenedReader{};
+  return opened.reader && isPlayable(*opened.reader) ? std::move(opened) : OpenedReader{};
 }
 
 }  // namespace deck

@@ -16,6 +16,9 @@ struct OpenedReader {
   std::vector<uint8_t> newIndex;
 };
 
+// Whether there is any audio, at a sample rate that the deck can play.
+bool isPlayable(const AudioReader& reader);
+
 // Chooses a reader by content. `source` must outlive it. `savedIndex` may be empty, stale or
 // damaged, and is then rebuilt.
 OpenedReader openReader(ByteSource& source, const std::vector<uint8_t>& savedIndex);
