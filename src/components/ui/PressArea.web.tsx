@@ -5,6 +5,7 @@ import {
   type MouseEvent,
   type PointerEvent,
   type ReactElement,
+  type TouchEvent,
 } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -76,8 +77,16 @@ export function PressArea({
     onPointerUp: () => (severalFingers ? release() : end()),
     onPointerCancel: cancel,
     onClick: (event: MouseEvent) => {
-      // A screen reader's click comes with no pointer, and so with no count of clicks.
-      if (!disabled && (!spent.current || event.detail === 0)) onPress();
+      if (disabled) return;
+      // A screen reader's click can come with no pointer before it, and so no count of clicks.
+      if (event.detail === 0) {
+        begin(NaN, NaN);
+        release();
+      } else if (!spent.current) onPress();
+    },
+    onTouchEnd: (event: TouchEvent) => {
+      // Otherwise the click would land on whatever a long press has opened under the finger.
+      if (spent.current && event.cancelable) event.preventDefault();
     },
     onContextMenu: (event: MouseEvent) => {
       event.preventDefault();
