@@ -13,7 +13,7 @@ const TALL_PANEL_FROM = 680;
 /** The least width of the Cut and Slip pads when they stand beside the turntable. */
 const PAD_COLUMN = 88;
 
-const ROOMY = { gap: 12, summary: 116, strip: 92, pads: 56, transport: 68 };
+const ROOMY = { gap: 12, summary: 116, strip: 104, pads: 56, transport: 68 };
 const TIGHT = { gap: 8, summary: 80, strip: 76, pads: 48, transport: 56 };
 
 export type DeckArrangement = 'seek' | 'scratch' | 'turntable';

@@ -40,6 +40,7 @@ function cancelFingers(fingerIds: SharedValue<number[]>, handlers: TouchHandlers
  * only after a dead zone, and averages its fingers.
  */
 export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): ReactElement {
+  // Counted here, since iOS and Android need not agree on whether a lifting finger still counts.
   const fingerIds = useSharedValue<number[]>([]);
 
   const gesture = useMemo(
@@ -48,7 +49,7 @@ export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): R
         .onTouchesDown((event, manager) => {
           'worklet';
           // Claiming the touch at once keeps it from any sheet or navigator around the surface.
-          if (event.numberOfTouches === event.changedTouches.length) manager.activate();
+          if (fingerIds.get().length === 0) manager.activate();
           for (const finger of event.changedTouches) {
             fingerIds.set([...fingerIds.get(), finger.id]);
             touchPath(finger).forEach((touch) => handlers.onDown(touch));
@@ -70,7 +71,7 @@ export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): R
               index < path.length - 1 ? handlers.onMove(touch) : handlers.onUp(touch),
             );
           }
-          if (event.numberOfTouches === 0) manager.end();
+          if (fingerIds.get().length === 0) manager.end();
         })
         .onTouchesCancelled((_event, manager) => {
           'worklet';
