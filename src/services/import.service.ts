@@ -15,8 +15,13 @@ export type ImportOutcome =
   | { status: 'added' | 'restored' | 'duplicate' | 'no-space' | 'skipped' }
   | { status: 'failed'; reason: string };
 
+interface ImportOptions extends CopyOptions {
+  /** The files of a batch share it, so that newest first still lists an album in its order. */
+  addedAt: number;
+}
+
 /** Imports one file. It never rejects, and unless it adds or restores, it leaves nothing behind. */
-export type Importer = (source: PickedFile, options: CopyOptions) => Promise<ImportOutcome>;
+export type Importer = (source: PickedFile, options: ImportOptions) => Promise<ImportOutcome>;
 
 interface ImportTarget {
   reserveAudioPath: (id: string) => Promise<string>;
@@ -90,7 +95,10 @@ export function createImporter({ files, inspector, library, makeArtwork }: Impor
     }
   }
 
-  async function add({ fingerprint, ...copy }: Copy, signal: AbortSignal): Promise<'added'> {
+  async function add(
+    { fingerprint, ...copy }: Copy,
+    { signal, addedAt }: ImportOptions,
+  ): Promise<'added'> {
     const { format, frames, sampleRate } = await inspector.probe(files.engineUri(copy.fileUri));
     const durationMs = Math.round((1000 * frames) / sampleRate);
     if (durationMs > MAX_DURATION_HOURS * 3_600_000) {
@@ -109,7 +117,7 @@ export function createImporter({ files, inspector, library, makeArtwork }: Impor
       firstBeatMs: null,
       keyOverride: null,
       analysisState: 'pending',
-      addedAt: Date.now(),
+      addedAt,
       playCount: 0,
     };
     if (signal.aborted) throw new Error('The import was cancelled');
@@ -136,8 +144,7 @@ export function createImporter({ files, inspector, library, makeArtwork }: Impor
       const fingerprint = await fingerprintOf(files, fileUri, sizeBytes);
       // Apple's file systems spell an accented letter as two characters, and others as one.
       const copy = { id, fileUri, originalName: source.name.normalize(), sizeBytes, fingerprint };
-      const status =
-        (await matchEarlier(copy, options.signal)) ?? (await add(copy, options.signal));
+      const status = (await matchEarlier(copy, options.signal)) ?? (await add(copy, options));
       if (status !== 'duplicate') unclaimed = [];
       return { status };
     } catch (error) {

@@ -52,7 +52,11 @@ export function createImportStore(deps: ImportDeps): StoreApi<ImportState> {
   let isShown = false;
 
   return createStore<ImportState>((set, get) => {
-    async function importAt(index: number, file: PickedFile): Promise<ImportOutcome> {
+    async function importAt(
+      index: number,
+      file: PickedFile,
+      addedAt: number,
+    ): Promise<ImportOutcome> {
       const show = (step: ImportStep): void => {
         const items = [...get().items];
         items[index] = { index, name: file.name, ...step };
@@ -62,6 +66,7 @@ export function createImportStore(deps: ImportDeps): StoreApi<ImportState> {
       show({ status: 'copying', percent: 0 });
       const outcome = await importFile(file, {
         signal: batch.signal,
+        addedAt,
         onProgress(copiedBytes) {
           const percent = Math.min(100, Math.round((100 * copiedBytes) / (file.sizeBytes ?? NaN)));
           if (!(percent >= shownPercent + PROGRESS_STEP_PERCENT)) return;
@@ -100,6 +105,7 @@ export function createImportStore(deps: ImportDeps): StoreApi<ImportState> {
         // Some browsers never say that a picker was left, so a second may have been opened.
         if (get().phase !== 'choosing') return chosen.forEach((file) => picker.release(file));
         batch = new AbortController();
+        const addedAt = Date.now();
         const items = chosen.map(({ name }, index) => ({
           index,
           name,
@@ -107,7 +113,10 @@ export function createImportStore(deps: ImportDeps): StoreApi<ImportState> {
         }));
         if (items.length > 0) set({ phase: 'importing', items });
         for (const [index, file] of chosen.entries()) {
-          if (!batch.signal.aborted && (await importAt(index, file)).status === 'no-space') {
+          if (
+            !batch.signal.aborted &&
+            (await importAt(index, file, addedAt)).status === 'no-space'
+          ) {
             batch.abort();
           }
           picker.release(file);
