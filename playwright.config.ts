@@ -3,7 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { PHONE_BROWSER } from './scripts/lib/phone-browser';
 
 // `npm run test:browser` builds and serves the app, finds Chromium, and sets these.
-const { APP_URL = '', CHROME_PATH = '' } = process.env;
+const APP_URL = process.env.APP_URL ?? '';
+const CHROME_PATH = process.env.CHROME_PATH ?? '';
 
 export default defineConfig({
   testDir: 'e2e',
