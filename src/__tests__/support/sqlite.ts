@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { createDatabase, type Database } from '@/db/database';
 import type { Connection, SqlValue } from '@/db/sql';
+// @ts-expect-error -- expo-sqlite ships this file with no declarations.
 import { Factory } from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api.js';
 
 interface TestConnection extends Connection {
