@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import type { CopyOptions, Files } from './files';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -10,6 +10,19 @@ function fileToWrite(path: string): File {
   const file = fileAt(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+function withHandle<Result>(
+  file: File,
+  mode: FileMode,
+  work: (handle: FileHandle) => Result,
+): Result {
+  const handle = file.open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
 }
 
 /** Most of expo-file-system is synchronous. This turns what it throws into a rejection. */
@@ -50,7 +63,7 @@ export const files: Files = {
   stat: (path) =>
     promised(() => {
       const file = fileAt(path);
-      return file.exists ? { sizeBytes: file.size, modifiedAt: file.lastModified ?? 0 } : null;
+      return file.exists ? { sizeBytes: file.size } : null;
     }),
 
   list: (folder) =>
@@ -60,19 +73,22 @@ export const files: Files = {
     }),
 
   read: (path, offset, length) =>
-    promised(() => {
-      const handle = fileAt(path).open(FileMode.ReadOnly);
-      try {
+    promised(() =>
+      withHandle(fileAt(path), FileMode.ReadOnly, (handle) => {
         handle.offset = offset;
         return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
-    }),
+      }),
+    ),
 
   write: (path, bytes) => promised(() => fileToWrite(path).write(bytes)),
 
-  append: (path, bytes) => promised(() => fileToWrite(path).write(bytes, { append: true })),
+  // On iOS, `write` appends through a call that raises an uncatchable exception on a full disk.
+  append: (path, bytes) =>
+    promised(() => {
+      const file = fileToWrite(path);
+      if (!file.exists) return file.write(bytes);
+      withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+    }),
 
   copyIn: async (source, path, options) =>
     copyWatched(new File(source.uri), fileToWrite(path), options),

@@ -57,10 +57,7 @@ export const files: Files = {
   },
 
   stat: (path) =>
-    serial(() => storedFile(path)).then(
-      (file) => ({ sizeBytes: file.size, modifiedAt: file.lastModified }),
-      nullIfMissing,
-    ),
+    serial(() => storedFile(path)).then((file) => ({ sizeBytes: file.size }), nullIfMissing),
 
   async list(folder) {
     const paths: string[] = [];

@@ -1,10 +1,5 @@
 /** The app's private storage. Paths are "folder/name", relative to a root that can move. */
 
-export interface FileStat {
-  sizeBytes: number;
-  modifiedAt: number;
-}
-
 /** A file that the user chose in the system picker. */
 export interface PickedFile {
   name: string;
@@ -25,7 +20,7 @@ export interface Files {
   imageUrl(path: string): Promise<string>;
   freeBytes(): Promise<number>;
   /** Null if there is no such file. */
-  stat(path: string): Promise<FileStat | null>;
+  stat(path: string): Promise<{ sizeBytes: number } | null>;
   /** The paths of the files in a folder. */
   list(folder: string): Promise<string[]>;
   /** Fewer bytes come back at the end of the file. It rejects if there is no such file. */

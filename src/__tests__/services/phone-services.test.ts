@@ -85,6 +85,13 @@ test('on iOS the picker’s copy is removed, and the track outlives a move of st
   expect(fs.readFileSync(fileURLToPath(files.engineUri(track.fileUri)))).toEqual(SONG);
 });
 
+test('a file written in pieces is read back by range', async () => {
+  await files.append('waveforms/a', Uint8Array.of(1, 2));
+  await files.append('waveforms/a', Uint8Array.of(3, 4));
+  expect(await files.read('waveforms/a', 1, 10)).toEqual(Uint8Array.of(2, 3, 4));
+  expect(await files.list('waveforms')).toEqual(['waveforms/a']);
+});
+
 test('on Android the user’s own file is never removed', async () => {
   Platform.OS = 'android';
   await importedTrack();

@@ -53,27 +53,28 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
-  write(bytes: Uint8Array, { append = false } = {}) {
-    fs.writeFileSync(this.path, bytes, { flag: append ? 'a' : 'w' });
+  write(bytes: Uint8Array) {
+    fs.writeFileSync(this.path, bytes);
   }
   async copy(target: File) {
     if (this.uri.startsWith('content://')) return phone.providers.get(this.uri)(target.path);
     return fs.promises.copyFile(this.path, target.path, fs.constants.COPYFILE_EXCL);
   }
-  open() {
-    const descriptor = fs.openSync(this.path, 'r');
+  open(mode: string) {
+    const descriptor = fs.openSync(this.path, mode);
     return {
       offset: 0,
       readBytes(length: number) {
         const bytes = new Uint8Array(length);
         return bytes.slice(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
       },
+      writeBytes: (bytes: Uint8Array) => fs.writeSync(descriptor, bytes),
       close: () => fs.closeSync(descriptor),
     };
   }
 }
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', Append: 'a' };
 
 export const Paths = {
   get document() {

@@ -5,15 +5,12 @@ const COPY_CHUNK_BYTES = 4096;
 /** Storage in memory. `stored` is what it holds, and `pick` stands for the system picker. */
 export function createMemoryFiles(stored = new Map<string, Uint8Array>()) {
   const outside = new Map<string, Uint8Array>();
-  const modifiedAt = new Map<string, number>();
-  let clock = 0;
 
   function put(path: string, bytes: Uint8Array) {
     if (usedBytes() - (stored.get(path)?.length ?? 0) + bytes.length > files.capacityBytes) {
       throw new Error('No space left on device');
     }
     stored.set(path, bytes);
-    modifiedAt.set(path, ++clock);
   }
   const usedBytes = () => [...stored.values()].reduce((sum, bytes) => sum + bytes.length, 0);
 
@@ -29,10 +26,7 @@ export function createMemoryFiles(stored = new Map<string, Uint8Array>()) {
     engineUri: (path) => `memory:${path}`,
     imageUrl: async (path) => `memory:${path}`,
     freeBytes: async () => files.capacityBytes - usedBytes(),
-    stat: async (path) =>
-      stored.has(path)
-        ? { sizeBytes: stored.get(path).length, modifiedAt: modifiedAt.get(path) ?? 0 }
-        : null,
+    stat: async (path) => (stored.has(path) ? { sizeBytes: stored.get(path).length } : null),
     list: async (folder) => [...stored.keys()].filter((path) => path.startsWith(`${folder}/`)),
     async read(path, offset, length) {
       if (!stored.has(path)) throw new Error(`No such file: ${path}`);
