@@ -7,6 +7,8 @@ const MS_PER_FRAME = 1000 / FLUX_FRAMES_PER_SECOND;
 const CONTEXT_FRAMES = 8;
 /** Noise and held tones ripple by less than this share of their loudness. */
 const LEAST_RISE = 0.04;
+/** Quieter than the last bit of a 16-bit file. */
+const SILENT_LOUDNESS = 0.1;
 /** The flux peaks this long before a click, which enters the window ahead of its centre. */
 const FLUX_LEAD_MS = 7;
 const FRAMES_PER_STEP = 200;
@@ -35,7 +37,8 @@ function onsetAt(flux: Float32Array, frame: number): Onset | null {
     sum += flux[other] ?? 0;
   }
   const mean = sum / (2 * CONTEXT_FRAMES + 1);
-  if (peak - mean <= (flux[index + LOUDNESS] ?? 0) * LEAST_RISE) return null;
+  const loudness = flux[index + LOUDNESS] ?? 0;
+  if (loudness < SILENT_LOUDNESS || peak - mean <= loudness * LEAST_RISE) return null;
 
   const vertex = (after - before) / (2 * (2 * peak - before - after));
   return {

@@ -10,6 +10,8 @@ export const MS_PER_MINUTE = 60_000;
 
 /** The teeth of the comb, in beats. Powers of two tell the beat from a dotted rhythm. */
 const COMB_BEATS = [0.5, 1, 2, 4];
+/** With less on the one-beat tooth than this share of the mean, every other beat would be empty. */
+const LEAST_BEAT_TOOTH = 0.1;
 const CANDIDATE_RATIO = 1.001;
 /** Between a tempo and its double, this favours the one from 88 to 177. */
 const PREFERRED_BPM = 125;
@@ -53,7 +55,8 @@ function* autocorrelate(onsets: Onset[], longestLagMs: number): Work<Float64Arra
 function combAt(lags: Float64Array, bpm: number): number {
   const beatBins = MS_PER_MINUTE / bpm / BIN_MS;
   const sum = COMB_BEATS.reduce((total, beats) => total + densityAt(lags, beats * beatBins), 0);
-  return sum / COMB_BEATS.length;
+  const mean = sum / COMB_BEATS.length;
+  return densityAt(lags, beatBins) < mean * LEAST_BEAT_TOOTH ? 0 : mean;
 }
 
 const preferenceFor = (bpm: number): number =>
@@ -74,8 +77,9 @@ export function* estimateTempo(onsets: Onset[], range: TempoRange): Work<number 
   }
   const chance = lags.reduce((sum, weight) => sum + weight, 0) / lags.length;
   const clarity = combAt(lags, best.bpm) / chance;
-  // Random onsets would leave about this many intervals under the comb, give or take its root.
+  // Random onsets would leave about this many intervals under the comb, give or take its root
+  // and one more.
   const luckyIntervals = (onsets.length ** 2 * COMB_BEATS.length * BLUR_BINS * BIN_MS) / spanMs;
-  const deviations = (clarity - 1) * Math.sqrt(luckyIntervals);
+  const deviations = ((clarity - 1) * luckyIntervals) / (1 + Math.sqrt(luckyIntervals));
   return clarity >= LEAST_CLARITY && deviations >= LEAST_DEVIATIONS ? best.bpm : null;
 }

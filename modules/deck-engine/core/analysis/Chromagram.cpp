@@ -15,6 +15,7 @@ constexpr float kChromaBinHz = static_cast<float>(Downmixer::kRate) / kChromaWin
 constexpr int kLowestPitchBin = static_cast<int>(53.5f / kChromaBinHz);
 constexpr int kHighestPitchBin = static_cast<int>(1712 / kChromaBinHz);
 constexpr float kLowestCHz = 16.3516f;
+constexpr float kFaintestPartial = 1e-6f;
 
 }  // namespace
 
@@ -29,11 +30,12 @@ void Chromagram::feed(const std::vector<float>& mono, std::vector<float>& chroma
       const float below = magnitudes[bin - 1];
       const float peak = magnitudes[bin];
       const float above = magnitudes[bin + 1];
-      if (peak <= below || peak < above) continue;
+      if (peak <= below || peak < above || peak < kFaintestPartial) continue;
       // Exact for a steady tone under a Hann window.
       const float offset = 2 * (above - below) / (below + 2 * peak + above);
       const float octaves = std::log2((bin + offset) * kChromaBinHz / kLowestCHz);
-      frame[std::lround(octaves * kValuesPerFrame) % kValuesPerFrame] += peak;
+      // The root keeps a loud bass and kick from drowning the chords.
+      frame[std::lround(octaves * kValuesPerFrame) % kValuesPerFrame] += std::sqrt(peak);
     }
     chroma.insert(chroma.end(), frame.begin(), frame.end());
   }
