@@ -96,20 +96,21 @@ export function nextFrame(
   const [report, upcoming] = stillToHear(timeline.reports, nowMs);
   if (!report) return null;
 
-  let heardMs = project(report, nowMs);
-  // Never run past a stop that is already known, such as the end of the track.
-  if (upcoming?.rate === 0 && report.rate > 0) heardMs = Math.min(heardMs, upcoming.positionMs);
-
+  const heardMs = project(report, nowMs);
   const sinceMs = nowMs - report.heardAtMs;
   const coasting = sinceMs > 0 && coastedMs(report, nowMs) === sinceMs;
   let positionMs = heardMs;
-  if (coasting && report.rate !== 0) {
+  const settingOff = shownMs === report.positionMs;
+  if (coasting && report.rate !== 0 && !settingOff) {
     const evenMs = runOn(shownMs, report.rate * frameMs, report.loop);
     const easeMs = report.motion === 'motor' ? MOTOR_EASE_MS : HAND_EASE_MS;
     if (Math.abs(heardMs - evenMs) <= JUMP_MS) {
       positionMs = evenMs + (heardMs - evenMs) * (1 - Math.exp(-frameMs / easeMs));
     }
   }
+  // Never run past a stop that is already known, such as the end of the track.
+  if (upcoming?.rate === 0 && report.rate > 0)
+    positionMs = Math.min(positionMs, upcoming.positionMs);
 
   const slipRate = report.playing && report.slipMs !== null ? timeline.motorRate : 0;
   const slipMs =
