@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Playlist, PlaylistEntry, PlaylistKind, Track } from './models';
+import { lengthOf, tidyLine } from './track-text';
 
 const MAX_NAME_CHARACTERS = 60;
 
@@ -22,11 +23,10 @@ export function newListSchema(existing: readonly Playlist[]): z.ZodType<NewList,
       kind: z.enum(['playlist', 'mixlist']),
       name: z
         .string()
-        .trim()
+        .overwrite(tidyLine)
         .min(1, 'Enter a name')
         .refine(
-          // By code point, so that an emoji counts once.
-          (name) => [...name].length <= MAX_NAME_CHARACTERS,
+          (name) => lengthOf(name) <= MAX_NAME_CHARACTERS,
           `A name can have 1 to ${MAX_NAME_CHARACTERS} characters`,
         ),
     })

@@ -14,3 +14,11 @@ export function shuffled<T>(list: readonly T[], random: () => number): T[] {
   }
   return copy;
 }
+
+/** Where the row at `index` stands while another is carried from one place to another. */
+export function displacedIndex(index: number, fromIndex: number, toIndex: number): number {
+  'worklet';
+  if (index > fromIndex && index <= toIndex) return index - 1;
+  if (index < fromIndex && index >= toIndex) return index + 1;
+  return index;
+}

@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { displacedIndex } from '@/domain/reorder';
+import { haptic } from '@/lib/haptics';
+import { colors, durationsMs, radii, shadows, sizes } from '@/theme';
+
+import { DragHandle } from './DragHandle';
+import { SwipeToRemove } from './SwipeToRemove';
+import type { RowDrag } from './useRowDrag';
+
+interface ReorderableRowProps {
+  name: string;
+  index: number;
+  rowCount: number;
+  /** Of the row being carried, or −1. */
+  fromIndex: number;
+  drag: RowDrag;
+  onLift: () => void;
+  /** With null the drag was called off, or ended where it began. */
+  onDrop: (toIndex: number | null) => void;
+  /** A move by keyboard or screen reader. */
+  onStep: (toIndex: number) => void;
+  onRemove: () => void;
+  children: (handle: ReactNode) => ReactNode;
+}
+
+const PITCH = sizes.trackRowPitch;
+const SLIDE = { duration: durationsMs.quick };
+
+export function ReorderableRow({
+  name,
+  index,
+  rowCount,
+  fromIndex,
+  drag: { scrollY, visibleTop, top, toIndex },
+  onLift,
+  onDrop,
+  onStep,
+  onRemove,
+  children,
+}: ReorderableRowProps): ReactElement {
+  const isCarried = index === fromIndex;
+  const liftedAt = useSharedValue(0);
+
+  const carry = Gesture.Pan()
+    // Sooner than the list would start to scroll.
+    .minDistance(1)
+    .onStart(() => {
+      liftedAt.set(index * PITCH - scrollY.get());
+      visibleTop.set(liftedAt.get());
+      scheduleOnRN(haptic, 'tick');
+      scheduleOnRN(onLift);
+    })
+    .onUpdate(({ translationY }) => visibleTop.set(liftedAt.get() + translationY))
+    .onEnd((_event, completed) => {
+      // From the finger's last move, which `toIndex` follows only on the next frame.
+      const landing = Math.round((scrollY.get() + visibleTop.get()) / PITCH);
+      const within = Math.max(0, Math.min(landing, rowCount - 1));
+      scheduleOnRN(onDrop, completed && within !== index ? within : null);
+    });
+
+  // The place is a transform alone, so the new order and the end of the drag arrive as one change.
+  const place = useAnimatedStyle(() => {
+    const slot = fromIndex < 0 ? index : displacedIndex(index, fromIndex, toIndex.get());
+    return { transform: [{ translateY: isCarried ? top.get() : withTiming(slot * PITCH, SLIDE) }] };
+  });
+
+  return (
+    <Animated.View role="listitem" style={[styles.row, isCarried && styles.carried, place]}>
+      <SwipeToRemove onRemove={onRemove}>
+        {children(
+          <DragHandle
+            gesture={carry}
+            name={name}
+            index={index}
+            rowCount={rowCount}
+            isCarried={isCarried}
+            onStep={onStep}
+            onRemove={onRemove}
+          />,
+        )}
+      </SwipeToRemove>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { position: 'absolute', top: 0, left: sizes.gutter, right: sizes.gutter },
+  carried: {
+    zIndex: 1,
+    borderRadius: radii.inner,
+    backgroundColor: colors.cardSolid,
+    boxShadow: shadows.active,
+  },
+});

@@ -1,0 +1,68 @@
+import { useEffect, useMemo } from 'react';
+import type Animated from 'react-native-reanimated';
+import {
+  type AnimatedRef,
+  type DerivedValue,
+  scrollTo,
+  type SharedValue,
+  useDerivedValue,
+  useFrameCallback,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import { sizes } from '@/theme';
+
+const PITCH = sizes.trackRowPitch;
+/** A carried row scrolls the list once it is this near an edge, and faster the further it goes. */
+const EDGE = PITCH / 2;
+const SCROLL_PER_MS_PER_DP = 0.012;
+/** After a dropped frame the list moves on, and does not leap. */
+const LONGEST_FRAME_MS = 50;
+
+/** The row under the finger. All of it lives on the UI thread. */
+export interface RowDrag {
+  scrollY: SharedValue<number>;
+  /** Of the carried row, from the top of the visible part. The finger sets it. */
+  visibleTop: SharedValue<number>;
+  /** Of the carried row, from the top of the whole list. */
+  top: DerivedValue<number>;
+  /** Where it would land. */
+  toIndex: DerivedValue<number>;
+}
+
+interface RowDragOptions {
+  scroller: AnimatedRef<Animated.ScrollView>;
+  rowCount: number;
+  viewHeight: number;
+  isCarrying: boolean;
+}
+
+export function useRowDrag({
+  scroller,
+  rowCount,
+  viewHeight,
+  isCarrying,
+}: RowDragOptions): RowDrag {
+  const scrollY = useSharedValue(0);
+  const visibleTop = useSharedValue(0);
+  const top = useDerivedValue(() =>
+    Math.max(0, Math.min(scrollY.get() + visibleTop.get(), (rowCount - 1) * PITCH)),
+  );
+  const toIndex = useDerivedValue(() => Math.round(top.get() / PITCH));
+
+  const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const intoTop = Math.min(0, visibleTop.get() - EDGE);
+    const intoBottom = Math.max(0, visibleTop.get() + PITCH + EDGE - viewHeight);
+    const frameMs = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS);
+    const step = (intoTop + intoBottom) * SCROLL_PER_MS_PER_DP * frameMs;
+    if (step === 0) return;
+    scrollY.set(Math.max(0, Math.min(scrollY.get() + step, rowCount * PITCH - viewHeight)));
+    scrollTo(scroller, 0, scrollY.get(), false);
+  }, false);
+  useEffect(() => edgeScroll.setActive(isCarrying), [edgeScroll, isCarrying]);
+
+  return useMemo(
+    () => ({ scrollY, visibleTop, top, toIndex }),
+    [scrollY, visibleTop, top, toIndex],
+  );
+}
