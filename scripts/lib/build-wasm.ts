@@ -9,8 +9,8 @@ export interface WasmTarget {
   name: string;
   /** Files in the native module, matched by their path within it. Every .cpp is compiled. */
   sources: RegExp;
-  /** Headers from other packages: the path to include them by, and the file. */
-  libraries: Record<string, string>;
+  /** Headers from other packages: the path to include them by, and the file (null: blank). */
+  libraries: Record<string, string | null>;
   flags: string[];
 }
 
@@ -52,7 +52,7 @@ async function compile(target: WasmTarget, sources: string[]): Promise<Uint8Arra
     ...sources.map((path): [string, string] => [pathInModule(path), readSource(path)]),
     ...Object.entries(target.libraries).map(([name, path]): [string, string] => [
       `libraries/${name}`,
-      readFileSync(path, 'utf8'),
+      path === null ? '' : readFileSync(path, 'utf8'),
     ]),
   ]);
   const args = [...FLAGS.split(' '), ...target.flags, 'unit.cpp', '-o', 'out.wasm'];
@@ -66,7 +66,8 @@ export async function buildWasm(target: WasmTarget): Promise<string> {
     target.sources.test(pathInModule(path)),
   );
   const recipes = filesUnder(__dirname, /wasm/);
-  const hash = hashOfFiles([...recipes, ...sources, ...Object.values(target.libraries)]);
+  const libraries = Object.values(target.libraries).filter((path) => path !== null);
+  const hash = hashOfFiles([...recipes, ...sources, ...libraries]);
   const path = projectPath('.cache', 'wasm', `${target.name}-${hash}.wasm`);
   if (!existsSync(path)) {
     const partial = `${path}.${process.pid}`;

@@ -9,6 +9,42 @@ namespace deck {
 using Command = std::array<double, 12>;
 using Report = std::array<double, 12>;
 
+enum class CommandKind {
+  mark,
+  load,
+  unload,
+  setNext,
+  retuneNext,
+  mixNow,
+  play,
+  pause,
+  seek,
+  setRate,
+  setPitch,
+  setEq,
+  setFilter,
+  setColor,
+  setSlip,
+  setCut,
+  setCues,
+  startLoop,
+  stopLoop,
+  addSfx,
+  fireSfx,
+  beginScratch,
+  moveScratch,
+  spin,
+  endScratch,
+  beginScrub,
+  moveScrub,
+  endScrub,
+};
+
+enum class ReportKind { position, advanced, ended, released };
+
+// What moves the track. `motor` covers a paused deck too.
+enum class Motion { motor, held, thrown, scrubbed };
+
 constexpr int kPageFrames = 16384;
 
 // A page that the core wants: kPageFrames of a source at its own sample rate, as stereo, with

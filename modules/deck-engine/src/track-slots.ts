@@ -81,6 +81,8 @@ export function createTrackSlots(
     if (report[0] === REPORT.ended && id === current?.id) ended.emit();
     if (report[0] === REPORT.advanced && arrived) {
       current = arrived.source;
+      // A mix that was asked for out of the old track must not start out of this one.
+      turns.mix++;
       advanced.emit(arrived.tag);
     }
   });

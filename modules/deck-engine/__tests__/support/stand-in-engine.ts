@@ -31,7 +31,7 @@ export function createStandInEngine(
   let state = AT_REST;
   let uri: string | null = null;
   let next: NextTrack | null = null;
-  let [tempo, spin, anchorMs, mixMs, loads, nexts] = [1, 0, 0, 0, 0, 0];
+  let [tempo, spin, anchorMs, mixMs, loads, nexts, steps] = [1, 0, 0, 0, 0, 0, 0];
 
   const durationMs = () => (uri === null ? 0 : durationMsOf(uri));
   const clamp = (ms: number) => Math.min(Math.max(ms, 0), durationMs());
@@ -58,6 +58,7 @@ export function createStandInEngine(
   function stepTo(track: NextTrack) {
     mixMs = Math.min(1000 * track.mixSeconds, (durationMs() - state.positionMs) / tempo);
     replace(track.uri, track.sound.rate, { playing: true, mix: mixMs > 0 ? 0 : null });
+    steps++;
     advanced.emit(track.tag);
   }
 
@@ -105,7 +106,9 @@ export function createStandInEngine(
       if (turn === nexts) next = track;
     },
     async startTransition(name, mixSeconds, options) {
+      const [turn, from] = [loads, steps];
       await open(name);
+      if (turn !== loads || from !== steps) return;
       const sound = options?.sound ?? ({ rate: 1 } as NextTrack['sound']);
       stepTo({ uri: name, tag: options?.tag ?? name, sound, mixSeconds });
     },
