@@ -1,4 +1,4 @@
-import type { IAudioMetadata, ICommonTagsResult } from 'music-metadata';
+import type { IAudioMetadata } from 'music-metadata';
 import {
   AbstractRandomAccessTokenizer,
   EndOfStreamError,
@@ -7,6 +7,7 @@ import {
   type IRandomAccessFileInfo,
 } from 'strtok3';
 import type { Tags } from '@/domain/track-tags';
+import { chooseTags } from './choose-tags';
 import type { Files } from './files';
 
 /** Room for the largest picture. It also ends the search through a damaged file. */
@@ -14,9 +15,6 @@ const MAX_READ_BYTES = 64e6;
 const READ_AHEAD = { windowSize: 64 * 1024, maxWindowSize: 1024 * 1024 };
 /** The parser is chosen by extension, and knows these formats under another. */
 const PARSER_EXTENSIONS: Record<string, string> = { aiff: 'aif', aifc: 'aif', webm: 'mka' };
-/** The common tags round a BPM down, and miss the key under the names that DJ software writes. */
-const BPM_TAG = /(^|:)(TBPM?|BPM|tmpo)$/i;
-const KEY_TAG = /(^|:)(TKEY?|(INITIAL ?)?KEY)$/i;
 
 interface StoredAudio {
   path: string;
@@ -61,21 +59,6 @@ async function parse(files: Files, audio: StoredAudio): Promise<IAudioMetadata |
   );
 }
 
-/** WAV's INFO tags are Latin-1 by the standard, and read as such, but most tools write UTF-8. */
-function asUtf8(latin1: string): string {
-  try {
-    return decodeURIComponent(escape(latin1));
-  } catch {
-    return latin1;
-  }
-}
-
-function lyricsOf({ lyrics = [] }: ICommonTagsResult): string | undefined {
-  return lyrics
-    .map(({ text, syncText }) => text ?? syncText?.map((line) => line.text).join('\n'))
-    .find(Boolean);
-}
-
 /** Reads by range, never the whole file. Broken tags give fewer tags, not an error. */
 export async function readTags(
   files: Files,
@@ -83,23 +66,7 @@ export async function readTags(
 ): Promise<{ tags: Tags; picture: Uint8Array | null }> {
   const metadata = await parse(files, audio);
   if (!metadata) return { tags: {}, picture: null };
-  const { common } = metadata;
-  const native = Object.values(metadata.native).flat();
-  const found: Record<keyof Tags, unknown> = {
-    title: common.title,
-    artist: common.artist ?? common.albumartist,
-    album: common.album,
-    genre: common.genre?.[0],
-    year: common.year,
-    bpm: native.find(({ id }) => BPM_TAG.test(id))?.value,
-    key: native.find(({ id }) => KEY_TAG.test(id))?.value,
-    lyrics: lyricsOf(common),
-  };
-  const tags: Tags = {};
-  for (const [name, value] of Object.entries(found) as [keyof Tags, unknown][]) {
-    if (typeof value === 'number') tags[name] = String(value);
-    if (typeof value === 'string') tags[name] = audio.format === 'wav' ? asUtf8(value) : value;
-  }
-  const cover = common.picture?.find(({ type }) => type === 'Cover (front)') ?? common.picture?.[0];
-  return { tags, picture: cover?.data ?? null };
+  const { picture = [] } = metadata.common;
+  const cover = picture.find(({ type }) => type === 'Cover (front)') ?? picture[0];
+  return { tags: chooseTags(metadata, audio.format), picture: cover?.data ?? null };
 }

@@ -59,6 +59,12 @@ test('tags outside the limits are trimmed or left out', async () => {
   });
 });
 
+test('AC/DC is one artist in an older tag, and two artists are both named', async () => {
+  const older = taggedMp3({ TPE1: 'AC/DC' }).fill(3, 3, 4);
+  expect((await fieldsOf(older)).artist).toBe('AC/DC');
+  expect((await fieldsOf(taggedMp3({ TPE1: 'One\0Two' }))).artist).toBe('One, Two');
+});
+
 test('accents in a WAV are right, whether it was tagged in UTF-8 or in Latin-1', async () => {
   const wav = encodeWav(tone({ hz: 440, seconds: 0.1 }), { title: 'Café ☕', artist: 'Zo?' });
   wav[wav.lastIndexOf('Zo?') + 2] = 0xeb;

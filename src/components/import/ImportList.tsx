@@ -13,15 +13,14 @@ const ROWS_ABOVE_CURRENT = 2;
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
-/** A batch too long for the screen. It follows the file being copied, then returns to the top. */
+/** A batch too long for the screen. It follows the file being copied. */
 export function ImportList({ items }: ImportListProps): ReactElement {
   const list = useRef<FlashListRef<ImportItem>>(null);
   const current = items.findIndex(({ status }) => status === 'copying' || status === 'waiting');
 
   useEffect(() => {
-    const index = Math.max(0, current - ROWS_ABOVE_CURRENT);
-    if (index === 0) list.current?.scrollToTop();
-    else void list.current?.scrollToIndex({ index });
+    const index = current - ROWS_ABOVE_CURRENT;
+    if (index > 0) void list.current?.scrollToIndex({ index });
   }, [current]);
 
   return (

@@ -64,7 +64,7 @@ export function ImportSheet(): ReactElement {
         />
       )}
       {isLong ? (
-        <ImportList items={rows} />
+        <ImportList key={phase} items={rows} />
       ) : (
         rows.map((item) => <ImportRow key={item.index} item={item} />)
       )}
