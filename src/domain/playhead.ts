@@ -72,7 +72,9 @@ function stillToHear(reports: PlayheadReport[], nowMs: number): PlayheadReport[]
 
 export function addReport(timeline: Timeline, report: PlayheadReport, nowMs: number): Timeline {
   'worklet';
-  const leadMs = timeline.leadMs + (report.heardAtMs - nowMs - timeline.leadMs) * LEAD_WEIGHT;
+  // A report that only repeats an old position can be any age.
+  const aheadMs = Math.max(0, report.heardAtMs - nowMs);
+  const leadMs = timeline.leadMs + (aheadMs - timeline.leadMs) * LEAD_WEIGHT;
   const motorRate = report.motion === 'motor' && report.rate > 0 ? report.rate : timeline.motorRate;
   if (report.motion === 'held') {
     // Under a finger the picture keeps up with the hand, however late the loudspeaker is.
