@@ -1,0 +1,1 @@
+export { QueueSheet as default } from '@/components/queue/QueueSheet';
