@@ -10,7 +10,7 @@ namespace {
 
 // The spring, critically damped, in radians per millisecond. The path's own speed and
 // acceleration drive the record, so the spring adds no lag and only takes up what is left.
-constexpr double kSpringStiffness = 2 * kHalfTurn * 14 / 1000;
+constexpr double kSpringStiffness = 2 * kHalfTurn * 27 / 1000;
 // With no event, the finger has either stopped or been reported late: coast briefly, then brake.
 constexpr double kCoastMs = 9;
 constexpr double kBrakeMs = 4;

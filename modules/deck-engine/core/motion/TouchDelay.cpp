@@ -8,13 +8,16 @@ namespace {
 
 constexpr int kAgesAveraged = 96;
 constexpr double kSpreadShare = 0.03;
-// A margin of this many spreads covers about 19 events in 20; the path coasts over the others.
-constexpr double kMarginSpreads = 2.2;
+// A margin of this many spreads covers all but a few events in a hundred; the path coasts over the others.
+constexpr double kMarginSpreads = 2.8;
 constexpr double kWidestMarginMs = 12;
 // One stall must not add lag for seconds, but a lasting change must be taken up at once.
 constexpr double kOutlierSpreads = 3;
 constexpr double kNearestOutlierMs = 5;
 constexpr int kOutliersThatMeanChange = 4;
+// Once the estimate has settled, the delay ignores wavering this small and so stays dead steady.
+constexpr double kDelaySlackMs = 1.2;
+constexpr int kAgesToSettle = 24;
 constexpr double kDelayGlideMs = 80;
 constexpr double kSteepestDelayGlide = 0.2;
 // Further out than this, the clocks have slipped, and gliding back would take too long.
@@ -45,7 +48,8 @@ void TouchDelay::observe(double ageMs) {
 }
 
 double TouchDelay::advance(double elapsedMs) {
-  const double errorMs = wantedMs() - delayMs_;
+  const double slackMs = observed_ < kAgesToSettle ? 0 : kDelaySlackMs;
+  const double errorMs = std::clamp(delayMs_, wantedMs() - slackMs, wantedMs() + slackMs) - delayMs_;
   const double glide =
       std::clamp(errorMs / kDelayGlideMs, -kSteepestDelayGlide, kSteepestDelayGlide);
   delayMs_ += std::abs(errorMs) > kDelaySlipMs ? errorMs : glide * elapsedMs;
