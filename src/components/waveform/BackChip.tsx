@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatTime } from '@/lib/time';
+import { colors, iconSizes, radii, space } from '@/theme';
+
+interface BackChipProps {
+  toMs: number;
+  onPress: () => void;
+}
+
+export function BackChip({ toMs, onPress }: BackChipProps): ReactElement {
+  const label = `Back to ${formatTime(toMs)}`;
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.box}>
+      <View style={styles.face}>
+        <Icon name="arrow-undo" size={iconSizes.xs} color={colors.actionText} />
+        <Text variant="label">{label}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute', top: 0, left: space.sm, justifyContent: 'center' },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs + space.xxs,
+    minHeight: 32,
+    paddingHorizontal: space.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.handle,
+    backgroundColor: colors.floating,
+  },
+});

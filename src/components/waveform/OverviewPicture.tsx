@@ -1,0 +1,141 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import Svg, { Line } from 'react-native-svg';
+
+import { clamp } from '@/domain/seeking';
+import { bandPaths, COLUMN_DP, resampleColumns } from '@/domain/waveform-shape';
+import { playhead } from '@/hooks/usePlayhead';
+import { colors, radii, space } from '@/theme';
+import { cueColor, waveformColors } from '@/theme/waveform';
+
+import { Bands } from './Bands';
+import type { Marks } from './marks';
+import { MOVING, toPixel } from './placement';
+import { Pointer } from './Pointer';
+
+interface OverviewPictureProps extends Marks {
+  overview: Float32Array | null;
+  durationMs: number;
+  spanMs: SharedValue<number>;
+  /** Where the last jump began, while it can be undone. */
+  jumpedFromMs: number | null;
+  width: number;
+  height: number;
+}
+
+/** Room above the bands for the cues' pointers. */
+const POINTER_ROOM = 8;
+const LINE_WIDTH = 2;
+
+function xAt(positionMs: number, durationMs: number, width: number): number {
+  'worklet';
+  return toPixel(clamp(positionMs / durationMs, 0, 1) * width);
+}
+
+/** The whole track, with the playhead and the part that the scrolling view shows. */
+export const OverviewPicture = memo(function OverviewPicture({
+  overview,
+  durationMs,
+  spanMs,
+  jumpedFromMs,
+  cues,
+  loop,
+  width,
+  height,
+}: OverviewPictureProps): ReactElement {
+  const bandsHeight = height - POINTER_ROOM;
+  const paths = useMemo(() => {
+    const heights = resampleColumns(overview ?? new Float32Array(), Math.floor(width / COLUMN_DP));
+    return bandPaths(heights, 'bars', 0, bandsHeight / 2 - 1);
+  }, [overview, width, bandsHeight]);
+
+  // In whole pixels these change a few times a second at most, and the styles rest in between.
+  const x = useDerivedValue(() => xAt(playhead.positionMs.get(), durationMs, width));
+  const slipX = useDerivedValue(() => {
+    const slipMs = playhead.slipMs.get();
+    return slipMs === null ? null : xAt(slipMs, durationMs, width);
+  });
+  const played = useAnimatedStyle(() => ({ transform: [{ scaleX: x.get() / width }] }));
+  const line = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
+  const slip = useAnimatedStyle(() => ({
+    opacity: slipX.get() === null ? 0 : 1,
+    transform: [{ translateX: slipX.get() ?? 0 }],
+  }));
+  const visible = useAnimatedStyle(() => {
+    const reach = ((spanMs.get() / durationMs) * width) / 2;
+    const left = Math.max(0, x.get() - reach);
+    const right = Math.min(width, x.get() + reach);
+    return { transform: [{ translateX: left }, { scaleX: (right - left) / width }] };
+  });
+
+  const at = (positionMs: number): number => xAt(positionMs, durationMs, width);
+  return (
+    <View style={{ width, height }}>
+      <View style={styles.bands}>
+        <Svg
+          width={width}
+          height={bandsHeight}
+          viewBox={`0 ${-bandsHeight / 2} ${width} ${bandsHeight}`}
+        >
+          <Bands paths={paths} look="bars" />
+        </Svg>
+        <Animated.View style={[styles.stretched, styles.played, played]} />
+        <Animated.View style={[styles.stretched, styles.visible, visible]} />
+        {loop && (
+          <View
+            style={[
+              styles.loop,
+              { left: at(loop.startMs), width: at(loop.endMs) - at(loop.startMs) },
+            ]}
+          />
+        )}
+        {jumpedFromMs !== null && (
+          <Svg width={width} height={bandsHeight} style={StyleSheet.absoluteFill}>
+            <Line
+              x1={at(jumpedFromMs)}
+              x2={at(jumpedFromMs)}
+              y2={bandsHeight}
+              stroke={colors.text}
+              strokeWidth={1.5}
+              strokeDasharray={[3, 2]}
+            />
+          </Svg>
+        )}
+        <Animated.View style={[styles.line, styles.slip, slip]} />
+        <Animated.View testID="overview-playhead" style={[styles.line, line]} />
+      </View>
+      {cues.map(({ slot, positionMs }) => (
+        <Pointer key={slot} color={cueColor(slot)} width={space.sm} x={at(positionMs)} top={1} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bands: { ...StyleSheet.absoluteFill, top: POINTER_ROOM },
+  stretched: { ...MOVING, right: 0, transformOrigin: 'left' },
+  played: { backgroundColor: waveformColors.playedOverview },
+  visible: { backgroundColor: waveformColors.window },
+  loop: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    minWidth: LINE_WIDTH,
+    borderWidth: 1,
+    borderColor: waveformColors.loop,
+    backgroundColor: waveformColors.loopRegion,
+  },
+  line: {
+    ...MOVING,
+    left: -LINE_WIDTH / 2,
+    width: LINE_WIDTH,
+    borderRadius: radii.pill,
+    backgroundColor: colors.white,
+  },
+  slip: { backgroundColor: waveformColors.slip },
+});
