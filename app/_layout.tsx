@@ -5,6 +5,7 @@ import { AppFrame } from '@/components/startup/AppFrame';
 import { StartupGate } from '@/components/startup/StartupGate';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Notices } from '@/components/ui/Notices';
+import { usePlayhead } from '@/hooks/usePlayhead';
 import { RootStack } from '@/navigation/RootStack';
 import { startApp } from '@/stores/app/startup';
 
@@ -15,6 +16,7 @@ void SplashScreen.preventAutoHideAsync();
 void startApp();
 
 export default function RootLayout(): ReactElement {
+  usePlayhead();
   return (
     <AppFrame>
       <StartupGate>

@@ -29,11 +29,17 @@
       * {
         scrollbar-width: none;
       }
-      :focus-visible {
+      input,
+      textarea {
+        /* The box around a field shows its focus. Its label and error scroll into view with it. */
+        outline: none;
+        scroll-margin-block: 32px 64px;
+      }
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #b388ff;
         outline-offset: -2px;
       }
-      :where(:focus-visible:not(input, textarea)) {
+      :where(:focus-visible) {
         border-radius: 14px;
       }
     </style>

@@ -2,7 +2,8 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { enableScreens } from 'react-native-screens';
 
-import { Wash } from '@/components/ui/Wash';
+import { NowPlaying } from '@/components/library/NowPlaying';
+import { PlayerWash } from '@/components/track/PlayerWash';
 import { FloatingBars } from '@/navigation/FloatingBars';
 import { TabBar } from '@/navigation/TabBar';
 
@@ -12,11 +13,12 @@ enableScreens();
 export default function TabsLayout(): ReactElement {
   return (
     <>
-      <Wash trackId={null} />
+      <PlayerWash />
       <Tabs
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) => (
           <FloatingBars>
+            <NowPlaying />
             <TabBar state={state} navigation={navigation} />
           </FloatingBars>
         )}

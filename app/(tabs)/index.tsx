@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+export { LibraryScreen as default } from '@/components/library/LibraryScreen';

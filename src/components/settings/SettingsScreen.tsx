@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { MixSettings } from '@/components/mixing/MixSettings';
+import { ScratchSettings } from '@/components/scratch/ScratchSettings';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SettingsSection } from '@/components/ui/SettingsSection';
 import { useBarsInset } from '@/hooks/useBarsInset';
@@ -14,6 +16,12 @@ export function SettingsScreen(): ReactElement {
     <>
       <ScreenHeader title="Settings" subtitle="No account, no network, no data collected" />
       <ScrollView contentContainerStyle={[styles.sections, { paddingBottom }]}>
+        <SettingsSection title="Mixing">
+          <MixSettings />
+        </SettingsSection>
+        <SettingsSection title="Scratch">
+          <ScratchSettings />
+        </SettingsSection>
         <SettingsSection title="Storage">
           <StorageSettings />
         </SettingsSection>

@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
     // With a line height, iOS sets a single line off centre.
     fontFamily: typography.bodyLarge.fontFamily,
     fontSize: typography.bodyLarge.fontSize,
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: 3 * sizes.touch,

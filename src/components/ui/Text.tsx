@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography } from '@/theme';
@@ -6,6 +6,7 @@ import { colors, typography } from '@/theme';
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: string;
+  ref?: Ref<NativeText>;
 }
 
 /** Text follows the system's size up to here, which rows and the Deck's bands can still hold. */

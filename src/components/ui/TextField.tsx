@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, space } from '@/theme';
 
@@ -13,6 +13,13 @@ interface TextFieldProps extends Omit<InputBoxProps, 'invalid' | 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A browser brings only a newly focused input into view, which can leave its error hidden. */
+function reveal(message: unknown): void {
+  if (Platform.OS !== 'web' || !(message instanceof HTMLElement)) return;
+  if (message.parentElement?.contains(document.activeElement))
+    message.scrollIntoView({ block: 'nearest' });
+}
+
 export function TextField({ error, hint, style, ...input }: TextFieldProps): ReactElement {
   return (
     <View style={[styles.field, style]}>
@@ -21,7 +28,14 @@ export function TextField({ error, hint, style, ...input }: TextFieldProps): Rea
       </Text>
       <InputBox invalid={Boolean(error)} {...input} />
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color={colors.dangerText}>
+        <Text
+          key="error"
+          ref={reveal}
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color={colors.dangerText}
+        >
           {error}
         </Text>
       ) : hint ? (

@@ -1,16 +1,24 @@
+import { audioPlatform } from '@deck-engine/index';
 import { useStore } from 'zustand';
 
 import { holdTabLock } from '@/db/tab-lock';
 
 import { createStartup, type StartupState } from '../startup.store';
+import { analysisStore } from './analysis';
 import { libraryStore } from './library';
+import { playerStore } from './player';
+import { playlistsStore } from './playlists';
 import { settingsStore } from './settings';
 
 const { store, start } = createStartup({
   claimLibrary: holdTabLock,
-  startEngine: () => Promise.resolve(),
+  startEngine: () => audioPlatform.start(),
   loadLibrary: () => Promise.all([libraryStore.getState().load(), settingsStore.getState().load()]),
-  resume: () => Promise.resolve(),
+  async resume() {
+    await Promise.all([playerStore.getState().load(), playlistsStore.getState().load()]);
+    // Last, so that the restored track is the first to be analysed.
+    await analysisStore.getState().load();
+  },
 });
 
 export const startApp = start;
