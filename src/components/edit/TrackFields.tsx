@@ -13,10 +13,10 @@ interface TrackFieldsProps {
   onSubmit: () => void;
 }
 
-const detected = (value: string | undefined | null): string =>
-  value ? `Detected: ${value}` : 'None detected';
-
 export function TrackFields({ track, control, onSubmit }: TrackFieldsProps): ReactElement {
+  const noResult = track.analysisState === 'pending' ? 'Not analysed yet' : 'None detected';
+  const detected = (value?: string | null): string => (value ? `Detected: ${value}` : noResult);
+
   const field = (name: keyof TrackForm, props: ComponentProps<typeof TextField>): ReactElement => (
     <Controller
       name={name}
