@@ -1,0 +1,81 @@
+import { audioPlatform } from '@deck-engine/index';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Wash } from '@/components/ui/Wash';
+import { MIN_DECK_HEIGHT } from '@/domain/deck-layout';
+import { playhead } from '@/hooks/usePlayhead';
+import { useSpaceKey } from '@/hooks/useSpaceKey';
+import { usePlayer } from '@/stores/app/player';
+import { sizes, space } from '@/theme';
+
+import { DeckBands } from './DeckBands';
+import { useDeckClosing } from './useDeckClosing';
+
+/** Narrow phones give their gutters to the controls. */
+const NARROW_WIDTH = 380;
+
+export function DeckScreen(): ReactElement {
+  const track = usePlayer((state) => state.track);
+  const outgoingTrackId = usePlayer((state) => state.outgoingTrack?.id);
+  const insets = useSafeAreaInsets();
+  const [frame, setFrame] = useState<LayoutRectangle | null>(null);
+  const closing = useDeckClosing();
+
+  useSpaceKey(usePlayer((state) => state.togglePlay));
+  useEffect(() => {
+    audioPlatform.system.setDeckVisible(true);
+    return () => audioPlatform.system.setDeckVisible(false);
+  }, []);
+
+  const renderContent = (): ReactElement | null => {
+    if (!track) {
+      return (
+        <EmptyState icon="disc-outline" title="Nothing is playing" hint="Tap a track to play it.">
+          <Button label="Choose a track" look="tinted" onPress={closing.close} />
+        </EmptyState>
+      );
+    }
+    if (!frame) return null;
+    const gutter = frame.width < NARROW_WIDTH ? space.md : sizes.gutter;
+    const bands = (
+      <DeckBands
+        track={track}
+        width={frame.width - 2 * gutter}
+        height={Math.max(frame.height, MIN_DECK_HEIGHT)}
+        closing={closing}
+      />
+    );
+    return frame.height < MIN_DECK_HEIGHT ? <ScrollView>{bands}</ScrollView> : bands;
+  };
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label="Deck"
+      onAccessibilityEscape={closing.close}
+      style={[
+        styles.screen,
+        {
+          paddingTop: Math.max(insets.top, space.sm),
+          paddingBottom: Math.max(insets.bottom, space.md),
+        },
+        closing.style,
+      ]}
+    >
+      <Wash trackId={track?.id ?? null} outgoingTrackId={outgoingTrackId} mix={playhead.mix} />
+      <View style={styles.screen} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+        {renderContent()}
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});
