@@ -4,21 +4,21 @@ import { createDatabase, type Database } from '@/db/database';
 import type { Connection, SqlValue } from '@/db/sql';
 // @ts-expect-error -- expo-sqlite ships this file with no declarations.
 import { Factory } from '../../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api.js';
+import { projectPath } from '../../../scripts/lib/project';
 
 interface TestConnection extends Connection {
   /** The database as a file. */
   fileBytes(): Uint8Array;
 }
 
-const require = createRequire(import.meta.url);
 const SQLITE_ROW = 100;
 let loading: Promise<any> | undefined;
 
 /** The same SQLite that the browser build runs. Its package does not export these files. */
 function loadSqlite(): Promise<any> {
-  const build = '../../../node_modules/expo-sqlite/web/wa-sqlite/wa-sqlite';
-  const wasmBinary = readFileSync(require.resolve(`${build}.wasm`));
-  return require(`${build}.js`)({ wasmBinary }).then(Factory);
+  const build = projectPath('node_modules', 'expo-sqlite', 'web', 'wa-sqlite', 'wa-sqlite');
+  const wasmBinary = readFileSync(`${build}.wasm`);
+  return createRequire(build)(`${build}.js`)({ wasmBinary }).then(Factory);
 }
 
 /** A connection to a database in memory: empty, or holding the bytes of a database file. */
