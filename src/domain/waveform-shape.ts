@@ -10,13 +10,17 @@ export type BandPaths = [string, string, string];
 export const COLUMN_DP = 2;
 
 /**
- * How many earlier points each band's peak is held for. A bass note's own cycle lasts ten
- * points, and would be drawn as a comb. Holding only forwards in time keeps attacks in place.
+ * A bass note's own cycle lasts ten points and would be drawn as a comb, so each band's peak is
+ * held and then falls away, as on a meter. Only the fall is smoothed: attacks stay in place.
+ * The mids and highs are painted over the lows, and are kept smaller to let those show.
  */
-const HOLD_POINTS = [8, 5, 3];
-const LONGEST_HOLD = Math.max(...HOLD_POINTS);
-/** The mids and highs are painted over the lows, so they are kept smaller to let those show. */
-const BAND_SCALES = [1, 0.72, 0.42];
+const BANDS = [
+  { holdPoints: 7, fallMs: 45, scale: 1 },
+  { holdPoints: 3, fallMs: 25, scale: 0.66 },
+  { holdPoints: 1, fallMs: 15, scale: 0.28 },
+] as const;
+/** After this long a peak has fallen out of sight, so columns need no earlier sound. */
+const LEAD_IN_MS = 240;
 /** Silence is a thin line, so that it can be told from no track at all. */
 const MIN_HALF_HEIGHT_DP = 0.5;
 
@@ -30,12 +34,14 @@ export interface Columns {
 const pointAt = (column: number, columnMs: number): number =>
   Math.floor((column * columnMs) / MS_PER_POINT);
 
+const leadInColumns = (columnMs: number): number => Math.ceil(LEAD_IN_MS / columnMs);
+
 /** The points that `columnHeights` needs. */
 export function pointsForColumns({ first, count, columnMs }: Columns): {
   firstPoint: number;
   pointCount: number;
 } {
-  const firstPoint = pointAt(first, columnMs) - LONGEST_HOLD;
+  const firstPoint = pointAt(first - leadInColumns(columnMs), columnMs);
   return { firstPoint, pointCount: pointAt(first + count, columnMs) + 1 - firstPoint };
 }
 
@@ -45,23 +51,23 @@ export function columnHeights(
   columns: Columns,
   heightOfLevel: Float32Array,
 ): Float32Array {
+  const { first, count, columnMs } = columns;
   const { firstPoint } = pointsForColumns(columns);
-  const heights = new Float32Array(columns.count * BAND_COUNT);
-  for (let column = 0; column < columns.count; column++) {
-    const from = pointAt(columns.first + column, columns.columnMs) - firstPoint;
-    const to = Math.max(
-      from + 1,
-      pointAt(columns.first + column + 1, columns.columnMs) - firstPoint,
-    );
-    for (let band = 0; band < BAND_COUNT; band++) {
+  const heights = new Float32Array(count * BAND_COUNT);
+  BANDS.forEach(({ holdPoints, fallMs }, band) => {
+    const fall = Math.exp(-columnMs / fallMs);
+    let height = 0;
+    for (let column = -leadInColumns(columnMs); column < count; column++) {
+      const start = pointAt(first + column, columnMs) - firstPoint;
+      const end = Math.max(start + 1, pointAt(first + column + 1, columnMs) - firstPoint);
       let peak = 0;
-      const heldFrom = Math.min(from, to - 1 - (HOLD_POINTS[band] ?? 0));
-      for (let point = heldFrom; point < to; point++) {
+      for (let point = Math.max(0, Math.min(start, end - 1 - holdPoints)); point < end; point++) {
         peak = Math.max(peak, levels[point * BAND_COUNT + band] ?? 0);
       }
-      heights[column * BAND_COUNT + band] = heightOfLevel[peak] ?? 0;
+      height = Math.max(height * fall, heightOfLevel[peak] ?? 0);
+      if (column >= 0) heights[column * BAND_COUNT + band] = height;
     }
-  }
+  });
   return heights;
 }
 
@@ -87,8 +93,8 @@ export function bandPaths(
   left: number,
   halfHeight: number,
 ): BandPaths {
-  const pathOf = (band: number): string => {
-    const scale = halfHeight * (BAND_SCALES[band] ?? 1);
+  const pathOf = (band: 0 | 1 | 2): string => {
+    const scale = halfHeight * BANDS[band].scale;
     let forwards = '';
     let back = '';
     for (let column = 0; column < heights.length / BAND_COUNT; column++) {

@@ -4,8 +4,8 @@ export const waveformColors = {
   /** Lows, mids and highs. */
   bands: ['#7F1FFF', '#00C8F0', colors.text],
   ground: colors.sunken,
-  played: tint(colors.sunken, 0.42),
-  playedOverview: tint(colors.sunken, 0.55),
+  played: tint(colors.sunken, 0.34),
+  playedOverview: tint(colors.sunken, 0.48),
   beat: tint(colors.white, 0.11),
   bar: tint(colors.white, 0.2),
   window: tint(colors.white, 0.16),

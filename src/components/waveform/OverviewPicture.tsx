@@ -76,7 +76,7 @@ export const OverviewPicture = memo(function OverviewPicture({
   const at = (positionMs: number): number => xAt(positionMs, durationMs, width);
   return (
     <View style={{ width, height }}>
-      <View style={styles.bands}>
+      <View testID="overview-bands" style={styles.bands}>
         <Svg
           width={width}
           height={bandsHeight}
@@ -107,7 +107,7 @@ export const OverviewPicture = memo(function OverviewPicture({
           </Svg>
         )}
         <Animated.View style={[styles.line, styles.slip, slip]} />
-        <Animated.View testID="overview-playhead" style={[styles.line, line]} />
+        <Animated.View style={[styles.line, line]} />
       </View>
       {cues.map(({ slot, positionMs }) => (
         <Pointer key={slot} color={cueColor(slot)} width={space.sm} x={at(positionMs)} top={1} />
