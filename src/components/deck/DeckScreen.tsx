@@ -4,11 +4,10 @@ import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PlayerWash } from '@/components/track/PlayerWash';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Wash } from '@/components/ui/Wash';
 import { MIN_DECK_HEIGHT } from '@/domain/deck-layout';
-import { playhead } from '@/hooks/usePlayhead';
 import { useSpaceKey } from '@/hooks/useSpaceKey';
 import { usePlayer } from '@/stores/app/player';
 import { sizes, space } from '@/theme';
@@ -21,7 +20,6 @@ const NARROW_WIDTH = 380;
 
 export function DeckScreen(): ReactElement {
   const track = usePlayer((state) => state.track);
-  const outgoingTrackId = usePlayer((state) => state.outgoingTrack?.id);
   const insets = useSafeAreaInsets();
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
   const closing = useDeckClosing();
@@ -68,7 +66,7 @@ export function DeckScreen(): ReactElement {
         closing.style,
       ]}
     >
-      <Wash trackId={track?.id ?? null} outgoingTrackId={outgoingTrackId} mix={playhead.mix} />
+      <PlayerWash />
       <View style={styles.screen} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         {renderContent()}
       </View>

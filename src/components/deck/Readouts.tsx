@@ -34,6 +34,7 @@ const signed = (value: number, digits: number): string =>
 
 function Readout({ form, name, value, color, shift, locked, testID }: ReadoutProps): ReactElement {
   const large = form === 'large';
+  const shownShift = form === 'line' ? null : shift;
   const figure = (
     <Text
       testID={testID}
@@ -60,19 +61,21 @@ function Readout({ form, name, value, color, shift, locked, testID }: ReadoutPro
       <View style={styles.top}>
         {!large && figure}
         {caption}
-        <View style={styles.marks}>
-          {locked && <Icon name="lock-closed" size={iconSizes.xs - 2} color={colors.active} />}
-          {shift && form !== 'line' && (
-            <Text
-              variant="unit"
-              color={colors.active}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            >
-              {shift}
-            </Text>
-          )}
-        </View>
+        {(locked || shownShift) && (
+          <View style={styles.marks}>
+            {locked && <Icon name="lock-closed" size={iconSizes.xs - 2} color={colors.active} />}
+            {shownShift && (
+              <Text
+                variant="unit"
+                color={colors.active}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {shownShift}
+              </Text>
+            )}
+          </View>
+        )}
       </View>
       {large && figure}
     </View>

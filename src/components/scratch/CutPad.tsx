@@ -19,9 +19,11 @@ interface CutPadProps {
 }
 
 const PRESS_KEYS = ['Enter', ' '];
+const ICON_FROM_WIDTH = 128;
 
 /** Mutes while held. It takes raw touches, since a cut cannot wait for the JS thread. */
 export function CutPad({ upright }: CutPadProps): ReactElement {
+  const [cramped, setCramped] = useState(false);
   const fingers = useSharedValue(0);
   const handlers = useMemo((): TouchHandlers => {
     const count = (down: number): void => {
@@ -76,12 +78,15 @@ export function CutPad({ upright }: CutPadProps): ReactElement {
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => setLatched(!latched)}
       {...keys}
+      onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.width < ICON_FROM_WIDTH)}
       style={[styles.pad, !upright && styles.wide]}
     >
       <LinearGradient colors={cutColors.fill} end={[1, 1]} style={StyleSheet.absoluteFill} />
       <Animated.View style={[styles.light, light]} />
-      <Icon name="volume-mute-outline" size={iconSizes.lg} color={cutColors.ink} />
-      <View style={upright && styles.centred}>
+      {(upright || !cramped) && (
+        <Icon name="volume-mute-outline" size={iconSizes.lg} color={cutColors.ink} />
+      )}
+      <View style={(upright || cramped) && styles.centred}>
         <Text variant="heading">Cut</Text>
         <Text variant="labelSmall" color={colors.textSoft} numberOfLines={1} style={styles.hint}>
           Hold to mute
