@@ -7,15 +7,14 @@ import { Outfit_700Bold } from '@expo-google-fonts/outfit/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 
-import { fonts } from '@/theme';
-
+/** Each is registered under the name that the theme's `fonts` asks for. */
 const FONT_FILES = {
-  [fonts.heading]: Outfit_600SemiBold,
-  [fonts.headingBold]: Outfit_700Bold,
-  [fonts.body]: Manrope_500Medium,
-  [fonts.bodyBold]: Manrope_600SemiBold,
-  [fonts.mono]: JetBrainsMono_400Regular,
-  [fonts.monoBold]: JetBrainsMono_600SemiBold,
+  Outfit_600SemiBold,
+  Outfit_700Bold,
+  Manrope_500Medium,
+  Manrope_600SemiBold,
+  JetBrainsMono_400Regular,
+  JetBrainsMono_600SemiBold,
   ...(Ionicons.font as Record<string, number>),
 };
 

@@ -1,21 +1,10 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 
-interface ScreenScopeProps {
+export interface ScreenScopeProps {
   children: ReactNode;
 }
 
-/** A browser keeps covered screens in the page, where the Tab key would still reach them. */
+/** A phone's own navigation keeps the focus within the screen on top. */
 export function ScreenScope({ children }: ScreenScopeProps): ReactElement {
-  const covered = !useIsFocused();
-  return (
-    <View {...(Platform.OS === 'web' && { inert: covered })} style={styles.scope}>
-      {children}
-    </View>
-  );
+  return <>{children}</>;
 }
-
-const styles = StyleSheet.create({
-  scope: { flex: 1 },
-});

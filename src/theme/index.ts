@@ -62,13 +62,17 @@ export const gradients = {
   signature: [VIOLET, CYAN],
 } as const;
 
+/** For scripts that our fonts lack, a phone falls back to its own sans, but a browser to a serif. */
+const family = (name: string): string =>
+  process.env.EXPO_OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+
 export const fonts = {
-  headingBold: 'Outfit_700Bold',
-  heading: 'Outfit_600SemiBold',
-  body: 'Manrope_500Medium',
-  bodyBold: 'Manrope_600SemiBold',
-  mono: 'JetBrainsMono_400Regular',
-  monoBold: 'JetBrainsMono_600SemiBold',
+  headingBold: family('Outfit_700Bold'),
+  heading: family('Outfit_600SemiBold'),
+  body: family('Manrope_500Medium'),
+  bodyBold: family('Manrope_600SemiBold'),
+  mono: family('JetBrainsMono_400Regular'),
+  monoBold: family('JetBrainsMono_600SemiBold'),
 } as const;
 
 interface TypeStyle {

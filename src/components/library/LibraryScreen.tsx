@@ -22,7 +22,7 @@ export function LibraryScreen(): ReactElement {
           <EmptyState
             icon="disc-outline"
             title="No music yet"
-            hint="Choose audio files from this device or your cloud drive. They stay on this device."
+            hint="Add audio files from this device or your cloud drive."
           >
             <ImportButton />
           </EmptyState>
