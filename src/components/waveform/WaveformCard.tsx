@@ -38,11 +38,12 @@ export function WaveformCard({
   cues = NO_CUES,
   loop = null,
 }: WaveformCardProps): ReactElement {
-  const [size, setSize] = useState<Size | null>(null);
+  // The strips keep their old form until the new one has been measured.
+  const [size, setSize] = useState<(Size & { slim: boolean }) | null>(null);
   const slim = layout === 'slim';
   const { durationMs } = track;
   const timeWidth = readoutWidth(durationMs, slim);
-  const parts = useMemo(() => size && cardLayout(size, slim, timeWidth), [size, slim, timeWidth]);
+  const parts = useMemo(() => size && cardLayout(size, size.slim, timeWidth), [size, timeWidth]);
   const cramped = size !== null && size.width - 2 * (space.md + timeWidth) < SWITCH_WIDTH;
 
   return (
@@ -50,7 +51,7 @@ export function WaveformCard({
       <View
         style={styles.fill}
         onLayout={({ nativeEvent: { layout: box } }) => {
-          if (box.width > 0) setSize({ width: box.width, height: box.height });
+          if (box.width > 0) setSize({ width: box.width, height: box.height, slim });
         }}
       >
         <View style={[styles.row, { height: slim ? SLIM_ROW : sizes.touch }]}>
