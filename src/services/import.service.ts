@@ -129,7 +129,10 @@ export function createImporter({ files, inspector, library, makeArtwork }: Impor
     if (signal.aborted) return { status: 'skipped' };
     if (error instanceof EngineError) return { status: 'failed', reason: error.message };
     if (await ranOutOfSpace(error)) return { status: 'no-space' };
-    return { status: 'failed', reason: messageFor(error, 'Could not be saved. Try again.') };
+    return {
+      status: 'failed',
+      reason: messageFor(error, 'Could not be saved. Check free space and try again.'),
+    };
   }
 
   return async (source, options) => {

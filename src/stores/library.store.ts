@@ -13,6 +13,7 @@ import {
   discard,
   findStrays,
   pathsOf,
+  waveformPath,
 } from '@/services/track-files';
 
 export type AnalysisChange = Pick<
@@ -101,7 +102,12 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
     async function deleteWhere(isDoomed: (track: Track) => boolean): Promise<boolean> {
       const deleted = await serial(async () => {
         const doomed = get().tracks.filter(isDoomed);
-        await repository.remove(doomed.map((track) => track.id));
+        const ids = doomed.map((track) => track.id);
+        await repository.remove(ids).catch(async () => {
+          // On a full disk even a delete has no room for its journal. Waveforms can be made again.
+          await discard(files, ids.map(waveformPath));
+          await repository.remove(ids);
+        });
         show(get().tracks.filter((track) => !isDoomed(track)));
         return doomed;
       }).catch(() => null);

@@ -62,3 +62,11 @@ test('a track and its waveform come back as they were saved', async () => {
   expect(await repository.list()).toEqual([track]);
   expect(await repository.readPeaks('a')).toEqual(peaks);
 });
+
+test('a library read from a file can grow', async () => {
+  const first = await openTestConnection();
+  await createDatabase(async () => first).open();
+  const second = await openTestConnection(first.fileBytes());
+  await addList(second, 'long '.repeat(100_000));
+  expect(await listNames(await openTestConnection(second.fileBytes()))).toHaveLength(1);
+});

@@ -115,11 +115,13 @@ test.each(Object.entries(CHANGES))(
   'a failure at any step of %s leaves the new state, or the old one and a message',
   async (_, change) => {
     vi.spyOn(console, 'warn').mockImplementation(() => undefined);
-    async function attempt(failingStep: number) {
+    async function attempt(firstFailing: number, lastFailing: number) {
       const disk = await setUp();
       let step = -Infinity;
       const app = await startIntercepted(disk, ({ call }) =>
-        ++step === failingStep ? Promise.reject(new Error('I/O error')) : call(),
+        ++step >= firstFailing && step <= lastFailing
+          ? Promise.reject(new Error('I/O error'))
+          : call(),
       );
       step = 0;
       await change(app).catch((error) => app.errors.push(error.message));
@@ -127,18 +129,31 @@ test.each(Object.entries(CHANGES))(
       return { stepCount: step, wasTold: app.errors.length > 0, state: await afterRestart(disk) };
     }
     const oldState = await afterRestart(await setUp());
-    const { stepCount, state: newState } = await attempt(0);
+    const { stepCount, state: newState } = await attempt(0, 0);
     expect(newState).not.toEqual(oldState);
 
     const refusedSteps = [];
     for (let step = 1; step <= stepCount; step++) {
-      const { state, wasTold } = await attempt(step);
-      expect(wasTold ? [oldState, newState] : [newState], `step ${step}`).toContainEqual(state);
-      if (JSON.stringify(state) === JSON.stringify(oldState)) refusedSteps.push(step);
+      for (const lastFailing of [step, Infinity]) {
+        const { state, wasTold } = await attempt(step, lastFailing);
+        expect(wasTold ? [oldState, newState] : [newState], `step ${step}`).toContainEqual(state);
+        if (JSON.stringify(state) === JSON.stringify(oldState)) refusedSteps.push(step);
+      }
     }
     expect(refusedSteps).not.toEqual([]);
   },
 );
+
+test('a track can be deleted when storage is completely full', async () => {
+  const disk = await setUp();
+  disk.files.capacityBytes = [...disk.files.stored.values()].flatMap((bytes) => [...bytes]).length;
+  const app = await startIntercepted(disk, async ({ name, call }) => {
+    if (name === 'run' && (await disk.files.freeBytes()) === 0) throw new Error('disk is full');
+    return call();
+  });
+  expect(await app.library.getState().deleteTrack('a')).toBe(true);
+  expect([...disk.files.stored.keys()]).toEqual(['audio/b']);
+});
 
 test('a database that will not open costs no file', async () => {
   const { files } = await setUp();

@@ -12,20 +12,34 @@ interface TestConnection extends Connection {
 }
 
 const SQLITE_ROW = 100;
+const FREE_ON_CLOSE_AND_RESIZEABLE = 3;
 let loading: Promise<any> | undefined;
 
 /** The same SQLite that the browser build runs. Its package does not export these files. */
 function loadSqlite(): Promise<any> {
   const build = projectPath('node_modules', 'expo-sqlite', 'web', 'wa-sqlite', 'wa-sqlite');
   const wasmBinary = readFileSync(`${build}.wasm`);
-  return createRequire(build)(`${build}.js`)({ wasmBinary }).then(Factory);
+  return createRequire(build)(`${build}.js`)({ wasmBinary }).then((wasm: any) => ({
+    wasm,
+    sqlite: Factory(wasm),
+  }));
+}
+
+/** The package's own `deserialize` passes its 64-bit sizes wrongly, and cannot then grow the file. */
+function loadFile(wasm: any, db: number, bytes: Uint8Array): void {
+  const address = wasm._sqlite3_malloc(bytes.length);
+  wasm.HEAPU8.set(bytes, address);
+  const size = [bytes.length, 0];
+  const types = ['number', 'string', ...Array(6).fill('number')];
+  const values = [db, 'main', address, ...size, ...size, FREE_ON_CLOSE_AND_RESIZEABLE];
+  wasm.ccall('sqlite3_deserialize', 'number', types, values);
 }
 
 /** A connection to a database in memory: empty, or holding the bytes of a database file. */
 export async function openTestConnection(fileBytes?: Uint8Array): Promise<TestConnection> {
-  const sqlite = await (loading ??= loadSqlite());
+  const { wasm, sqlite } = await (loading ??= loadSqlite());
   const db = await sqlite.open_v2(':memory:');
-  if (fileBytes) sqlite.deserialize(db, 'main', fileBytes);
+  if (fileBytes) loadFile(wasm, db, fileBytes);
 
   async function all(script: string, values: SqlValue[] = []): Promise<any[]> {
     const rows = [];
