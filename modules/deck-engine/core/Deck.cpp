@@ -10,7 +10,7 @@ namespace deck {
 namespace {
 
 // What a track needs decoded to start from a place, even through the stretcher at double speed.
-constexpr double kReadyToStartMs = 300;
+constexpr double kReadyToStartMs = 360;
 constexpr double kReadyBeforeMs = 20;
 constexpr double kShortestMixSeconds = 0.01;
 // The outgoing bass is gone after this share of a mix, before two kick drums can clash.

@@ -8,7 +8,8 @@ namespace {
 
 constexpr int kAgesAveraged = 96;
 constexpr double kSpreadShare = 0.03;
-// A margin of this many spreads covers all but a few events in a hundred; the path coasts over the others.
+// A margin of this many spreads covers all but a few events in a hundred; the path coasts over the
+// others.
 constexpr double kMarginSpreads = 2.8;
 constexpr double kWidestMarginMs = 12;
 // One stall must not add lag for seconds, but a lasting change must be taken up at once.
@@ -49,7 +50,8 @@ void TouchDelay::observe(double ageMs) {
 
 double TouchDelay::advance(double elapsedMs) {
   const double slackMs = observed_ < kAgesToSettle ? 0 : kDelaySlackMs;
-  const double errorMs = std::clamp(delayMs_, wantedMs() - slackMs, wantedMs() + slackMs) - delayMs_;
+  const double errorMs =
+      std::clamp(delayMs_, wantedMs() - slackMs, wantedMs() + slackMs) - delayMs_;
   const double glide =
       std::clamp(errorMs / kDelayGlideMs, -kSteepestDelayGlide, kSteepestDelayGlide);
   delayMs_ += std::abs(errorMs) > kDelaySlipMs ? errorMs : glide * elapsedMs;

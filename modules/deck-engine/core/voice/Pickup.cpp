@@ -83,7 +83,9 @@ bool Pickup::canFollow(double place, double speed) const {
 
 double Pickup::lead(const Pace& pace) const {
   // The stretcher may draw up to twice its usual input while a fade-out is made.
-  return pace.needsStretching() ? stretcher_.lead(pace) + margin(2 * pace.rate) : margin(pace.rate);
+  return pace.needsStretching()
+             ? stretcher_.lead(pace) + margin(2 * std::max(pace.rate, pace.pitch))
+             : margin(pace.rate);
 }
 
 void Pickup::enter(Path path, double place, double level) {

@@ -37,8 +37,8 @@ Stretcher::~Stretcher() = default;
 void Stretcher::begin(double place, const Pace& pace) {
   auto& stretch = library_->stretch;
   stretch.reset();
-  fed_ = std::round(place + (stretch.inputLatency() - stretch.seekLength()) * step());
-  stretch.seek(take(stretch.seekLength()), stretch.seekLength(), pace.rate);
+  fed_ = std::round(place + (stretch.inputLatency() - stretch.seekLength()) * inputStep(pace));
+  stretch.seek(take(stretch.seekLength(), pace), stretch.seekLength(), pace.rate / pace.pitch);
   framesBehind_ = stretch.outputLatency();
 }
 
@@ -54,24 +54,24 @@ bool Stretcher::catchUp(double place, const Pace& pace, int frames) {
 }
 
 void Stretcher::render(double endPlace, const Pace& pace, const Stereo& out) {
-  // A change of tempo moves the lead; it is taken up over a few chunks and not in one gulp.
-  const double usual = out.frames * pace.rate;
-  const double due = std::clamp((endPlace + lead(pace) - fed_) / step(), usual / 2, usual * 2);
-  const Stereo input = take(static_cast<int>(std::lround(due)));
-  library_->stretch.setTransposeFactor(static_cast<float>(pace.pitch));
+  // A change of pace moves the lead; it is taken up over a few chunks and not in one gulp.
+  const double usual = out.frames * pace.rate / pace.pitch;
+  const double due =
+      std::clamp((endPlace + lead(pace) - fed_) / inputStep(pace), usual / 2, usual * 2);
+  const Stereo input = take(static_cast<int>(std::lround(due)), pace);
   library_->stretch.process(input, input.frames, out, out.frames);
 }
 
 double Stretcher::lead(const Pace& pace) const {
   const auto& stretch = library_->stretch;
-  return (stretch.inputLatency() + stretch.outputLatency() * pace.rate) * step();
+  return (stretch.inputLatency() * pace.pitch + stretch.outputLatency() * pace.rate) * step();
 }
 
-Stereo Stretcher::take(int frames) {
+Stereo Stretcher::take(int frames, const Pace& pace) {
   const Stereo input{library_->left.data(), library_->right.data(), frames};
   input.inChunks([&](const Stereo& chunk) {
-    resampler_.read(tape_, fed_, step(), step(), chunk);
-    fed_ += chunk.frames * step();
+    resampler_.read(tape_, fed_, inputStep(pace), inputStep(pace), chunk);
+    fed_ += chunk.frames * inputStep(pace);
   });
   return input;
 }

@@ -18,7 +18,8 @@ struct Pace {
 };
 
 // Signalsmith Stretch, fed from a tape far enough ahead that what comes out is what lies at the
-// place asked for. Places are tape frames.
+// place asked for. Places are tape frames. The resampler sets the pitch on the way in, and the
+// library only restores the length: its own transposition puts bass notes up to 17 cents out.
 class Stretcher {
  public:
   Stretcher(double sampleRate, const Tape& tape, Resampler& resampler);
@@ -38,7 +39,8 @@ class Stretcher {
   struct Library;
 
   double step() const { return tape_.source().sampleRate / sampleRate_; }
-  Stereo take(int frames);
+  double inputStep(const Pace& pace) const { return step() * pace.pitch; }
+  Stereo take(int frames, const Pace& pace);
 
   double sampleRate_;
   const Tape& tape_;

@@ -48,7 +48,7 @@ bool Transport::stepToNext() {
 void Transport::setPlaying(bool playing) {
   playing_ = playing && source();
   if (playing_ || !platter_.isDriven()) return;
-  jumpTo(tape_.confine(std::round(place_)));
+  jumpTo(tape_.confine(place_));
 }
 
 void Transport::seek(double positionMs) {
@@ -123,8 +123,7 @@ void Transport::returnToMotor() {
   scrubbing_ = false;
   platter_.stop();
   slipPlace_.reset();
-  // On a whole frame, neutral play is the file itself again.
-  jumpTo(std::round(place_));
+  jumpTo(place_);
 }
 
 std::optional<double> Transport::slipMs() const {
@@ -141,15 +140,15 @@ void Transport::wantPagesNow() {
 }
 
 void Transport::wantPagesSoon() {
-  const double nearby = source().framesOf(kNearbyMs);
-  const double far = nearby + source().framesOf(kForesightMs * std::abs(speed_));
-  const double ahead = speed_ < 0 ? -1 : 1;
-  const auto wantAt = [&](double place) { tape_.want(place, place + 1); };
   if (slipPlace_) tape_.want(*slipPlace_ - kPageFrames / 4, *slipPlace_ + 2 * kPageFrames);
+  const double nearby = source().framesOf(kNearbyMs);
+  double far = nearby + source().framesOf(kForesightMs * std::abs(speed_));
+  if (loop() && loop()->entered) far = std::min<double>(far, loop()->end - loop()->start);
   // Outwards from the playhead, so that the nearest pages come first.
-  for (double distance = kPageFrames / 2; distance < far; distance += kPageFrames / 2) {
-    wantAt(place_ + ahead * distance);
-    if (distance < nearby) wantAt(place_ - ahead * distance);
+  for (double from = 0; from < far; from += kPageFrames) {
+    const double to = std::min(from + kPageFrames, far);
+    if (speed_ >= 0 || from < nearby) tape_.want(place_ + from, place_ + to);
+    if (speed_ < 0 || from < nearby) tape_.want(place_ - to, place_ - from);
   }
 }
 
@@ -169,6 +168,9 @@ void Transport::render(const Stereo& out) {
 
 // While a page is late the track waits for it, so that none of the music is skipped.
 void Transport::runMotor(const Stereo& out) {
+  // Back on a whole frame, neutral play is the file itself again.
+  const bool couldBeExact = pace_.rate == 1 && pace_.pitch == 1 && pickup_.step() == 1;
+  if (couldBeExact && place_ != std::round(place_)) jumpTo(std::round(place_));
   speed_ = pickup_.play(place_, pace_, out) ? pace_.rate : 0;
   place_ += out.frames * speed_ * pickup_.step();
 }
@@ -193,13 +195,11 @@ void Transport::turnByHand(double elapsedMs, const Stereo& out) {
   if (slipPlace_)
     slipPlace_ = tape_.confine(*slipPlace_ + source().framesOf(elapsedMs * motorSpeed));
   if (slipPlace_ && (platter_.isRunningUp() || platter_.isDriven())) {
-    place_ = *slipPlace_;
+    jumpTo(*slipPlace_);
     slipPlace_.reset();
     platter_.stop();
+    speed_ = motorSpeed;
   }
-  if (!platter_.isDriven()) return;
-  jumpTo(std::round(place_));
-  speed_ = motorSpeed;
 }
 
 double Transport::msAt(double place) const {
