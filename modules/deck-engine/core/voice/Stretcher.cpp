@@ -9,8 +9,8 @@
 namespace deck {
 namespace {
 
-// Chunks worked per chunk played while catching up, which then takes about 11 ms.
-constexpr int kCatchUpSpeed = 9;
+// Chunks worked per chunk played while catching up, which then takes about 15 ms.
+constexpr int kCatchUpSpeed = 7;
 
 }  // namespace
 
