@@ -46,12 +46,13 @@ async function main(): Promise<void> {
     durationMs: END_MS,
     calls: [...playFrom(START_MS), ...touches],
   });
-  const travelAt = (ms: number): number => positionAt(heard, ms) - START_MS - DOWN_MS;
-  const audio = everyMs(5, END_MS)
+  const heldAtMs = START_MS + (touches[0]?.atMs ?? NaN);
+  const travelAt = (ms: number): number => positionAt(heard, ms) - heldAtMs;
+  const audio = everyMs(10, END_MS)
     .filter((ms) => !Number.isNaN(travelAt(ms)))
     .map(
       (ms) =>
-        `${Number.isNaN(travelAt(ms - 1)) || ms === 5 ? 'M' : 'L'}${x(ms)} ${y(travelAt(ms))}`,
+        `${Number.isNaN(travelAt(ms - 1)) || ms === 10 ? 'M' : 'L'}${x(ms)} ${y(travelAt(ms))}`,
     );
   const dots = touches
     .filter(({ call }) => call === 'moveScratch')
