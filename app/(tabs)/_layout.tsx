@@ -1,21 +1,30 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { enableScreens } from 'react-native-screens';
+import { Platform, type ViewStyle } from 'react-native';
 
 import { NowPlaying } from '@/components/library/NowPlaying';
 import { PlayerWash } from '@/components/track/PlayerWash';
 import { FloatingBars } from '@/navigation/FloatingBars';
 import { TabBar } from '@/navigation/TabBar';
 
-// Off by default in browsers, where the tabs would then show through one another.
-enableScreens();
+/**
+ * A browser stacks the tabs, which would show through one another. Those not chosen stay laid
+ * out, since a list with no size forgets its place.
+ */
+const UNCHOSEN = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
 
 export default function TabsLayout(): ReactElement {
   return (
     <>
       <PlayerWash />
       <Tabs
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route, navigation }) => {
+          const { routes, index } = navigation.getState();
+          return {
+            headerShown: false,
+            sceneStyle: routes[index]?.key === route.key ? null : UNCHOSEN,
+          };
+        }}
         tabBar={({ state, navigation }) => (
           <FloatingBars>
             <NowPlaying />

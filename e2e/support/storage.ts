@@ -6,6 +6,9 @@ import { openTestConnection } from '../../src/__tests__/support/sqlite';
 /** expo-sqlite keeps a pool of files, each starting with a header that names what it holds. */
 const POOL = { folder: 'expo-sqlite', headerBytes: 4096, name: 'library.db\0' };
 
+/** Chromium closes its connection on a message of 100 MB, which a large library would need. */
+const MESSAGE_BYTES = 4_000_000;
+
 type Connection = Awaited<ReturnType<typeof openTestConnection>>;
 
 export function storedFiles(page: Page): Promise<string[]> {
@@ -76,20 +79,26 @@ export async function rewriteDatabase(page: Page, script: string): Promise<void>
   await page.goto('/source-hash.txt');
   const { poolFile, connection } = await openCopy(page);
   await connection.exec(script);
-  const base64 = Buffer.from(connection.fileBytes()).toString('base64');
-  await page.evaluate(
-    async ({ pool, poolFile, base64 }) => {
+  const writable = await page.evaluateHandle(
+    async ({ pool, poolFile }) => {
       const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(pool.folder);
       const handle = await folder.getFileHandle(poolFile);
       // The closed app's worker lets go of the file a moment after its page has gone.
-      let writable = null;
-      while (!writable)
-        writable = await handle.createWritable({ keepExistingData: true }).catch(() => null);
-      const data = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
-      await writable.truncate(pool.headerBytes);
-      await writable.write({ type: 'write', position: pool.headerBytes, data });
-      await writable.close();
+      let stream = null;
+      while (!stream)
+        stream = await handle.createWritable({ keepExistingData: true }).catch(() => null);
+      await stream.truncate(pool.headerBytes);
+      await stream.seek(pool.headerBytes);
+      return stream;
     },
-    { pool: POOL, poolFile, base64 },
+    { pool: POOL, poolFile },
   );
+  const bytes = Buffer.from(connection.fileBytes());
+  for (let at = 0; at < bytes.length; at += MESSAGE_BYTES) {
+    await writable.evaluate(
+      async (stream, base64) => stream.write(await (await fetch(`data:;base64,${base64}`)).blob()),
+      bytes.toString('base64', at, at + MESSAGE_BYTES),
+    );
+  }
+  await writable.evaluate((stream) => stream.close());
 }

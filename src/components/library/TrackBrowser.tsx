@@ -3,6 +3,7 @@ import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
 import { DEFAULT_SORT, searchTracks, sortTracks } from '@/domain/library-view';
 import type { Track } from '@/domain/models';
 import { useBarsInset } from '@/hooks/useBarsInset';
@@ -64,6 +65,7 @@ export function TrackBrowser({ tracks }: TrackBrowserProps): ReactElement {
         data={shown}
         keyExtractor={(track) => track.id}
         renderItem={({ item }) => <LibraryRow track={item} onPlay={play} />}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="always"
         onScrollBeginDrag={() => Keyboard.dismiss()}
