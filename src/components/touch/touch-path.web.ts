@@ -2,38 +2,47 @@ import type { TouchData } from 'react-native-gesture-handler';
 
 import type { Touch } from '@/domain/touch';
 
-/**
- * Each pressed pointer's points that no surface has taken yet. They wait here because
- * gesture-handler reports no move for the event in which a pointer crosses a surface's edge.
- */
-const unreported = new Map<number, PointerEvent[]>();
-let currentPointerId = 0;
+/** The event being handled, and its points until a surface takes them. */
+let pending: { pointerId: number; points: PointerEvent[] } | null = null;
+const pointersOnSurfaces = new Set<number>();
+let repeating = false;
 
 function record(event: PointerEvent): void {
-  currentPointerId = event.pointerId;
-  if (event.type === 'pointerdown') unreported.set(event.pointerId, []);
+  if (repeating) return;
   const merged = event.type === 'pointermove' ? event.getCoalescedEvents() : [];
-  unreported.get(event.pointerId)?.push(...(merged.length > 0 ? merged : [event]));
+  pending = { pointerId: event.pointerId, points: merged.length > 0 ? merged : [event] };
+}
+
+/** Gesture-handler reports no move for the event that crosses a view's edge, so it gets it twice. */
+function repeatUnreported(event: PointerEvent): void {
+  if (repeating || !pending || !pointersOnSurfaces.has(event.pointerId)) return;
+  repeating = true;
+  event.target?.dispatchEvent(new PointerEvent(event.type, event));
+  repeating = false;
 }
 
 function forget(event: PointerEvent): void {
-  unreported.delete(event.pointerId);
+  pointersOnSurfaces.delete(event.pointerId);
 }
 
 // Capturing listeners run before gesture-handler's, and bubbling ones after.
 for (const type of ['pointerdown', 'pointermove', 'pointerup'] as const) {
   window.addEventListener(type, record, { capture: true });
 }
+window.addEventListener('pointermove', repeatUnreported);
 window.addEventListener('pointerup', forget);
 window.addEventListener('pointercancel', forget);
 
 /** Browsers know when each point was touched, and keep the points between two frames. */
 export function touchPath({ id, x, y, absoluteX, absoluteY }: TouchData): Touch[] {
-  const events = unreported.get(currentPointerId)?.splice(0) ?? [];
-  return events.map((event) => ({
+  if (!pending) return [];
+  const { pointerId, points } = pending;
+  pending = null;
+  pointersOnSurfaces.add(pointerId);
+  return points.map((point) => ({
     id,
-    x: x + event.clientX - absoluteX,
-    y: y + event.clientY - absoluteY,
-    stampMs: event.timeStamp,
+    x: x + point.clientX - absoluteX,
+    y: y + point.clientY - absoluteY,
+    stampMs: point.timeStamp,
   }));
 }
