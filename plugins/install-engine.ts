@@ -64,5 +64,7 @@ export function installEngine({ engine, library, stretcher }: EnginePaths): void
   }
   for (const [file, source] of edited) put(join(library, file), source);
   mirror(engine, join(library, SOURCES, 'dsp/deck-engine'), ENGINE_SOURCE);
-  mirror(join(stretcher, STRETCHER), join(library, STRETCHER), /\.h$/);
+  mirror(join(stretcher, STRETCHER), join(library, STRETCHER), /(stretch|stft|^fft)\.h$/);
+  // Blank, as in the WebAssembly, so that the stretcher uses the same FFT and sounds the same.
+  put(join(library, STRETCHER, 'fft-pffft.h'), '');
 }

@@ -5,8 +5,6 @@
 
 #include <utility>
 
-#include "DeckNode.h"
-
 namespace deck {
 
 OutputDevice::OutputDevice(EngineDriver& driver,
@@ -27,10 +25,12 @@ bool OutputDevice::open() {
   node_ = std::make_shared<DeckNode>(context_, driver_);
   context_->getGraphManager()->addProcessingNode(node_);
   node_->connect(context_->getDestination());
-  // Joining the graph allocates, and would otherwise be left to the first block.
-  context_->getGraphManager()->preProcessGraph();
-
   driver_.attachDevice();
+
+  // The graph allocates as it first runs, so it runs once here, for no frames.
+  context_->getGraphManager()->preProcessGraph();
+  context_->getDestination()->processAudio(nullptr, 0, false);
+
   if (context_->resume()) return true;
   close(false);
   return false;

@@ -4,6 +4,7 @@
 
 #include <memory>
 
+#include "DeckNode.h"
 #include "EngineDriver.h"
 
 namespace deck {
@@ -25,7 +26,7 @@ class OutputDevice {
   const std::shared_ptr<audioapi::IAudioEventHandlerRegistry> events_;
   std::shared_ptr<audioapi::AudioContext> context_;
   // Held here, because the graph discards a node that only it holds.
-  std::shared_ptr<audioapi::AudioNode> node_;
+  std::shared_ptr<DeckNode> node_;
 };
 
 }  // namespace deck

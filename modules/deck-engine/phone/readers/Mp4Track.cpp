@@ -57,9 +57,13 @@ FfmpegPointer<AVCodecContext> openDecoder(const AVCodecParameters& parameters) {
 }
 
 // FFmpeg puts the delay on the first packet, whether an edit list or a tag gave it.
-int64_t readLeadingFrames(AVFormatContext& format) {
+int64_t readLeadingFrames(AVFormatContext& format, const AVStream& stream) {
   const FfmpegPointer<AVPacket> packet(av_packet_alloc());
-  if (av_read_frame(&format, packet.get()) < 0) return 0;
+  // Artwork comes first, even though its stream is passed over.
+  do {
+    av_packet_unref(packet.get());
+    if (av_read_frame(&format, packet.get()) < 0) return 0;
+  } while (packet->stream_index != stream.index);
   size_t size = 0;
   const uint8_t* skip = av_packet_get_side_data(packet.get(), AV_PKT_DATA_SKIP_SAMPLES, &size);
   return size >= 4 ? skip[0] | skip[1] << 8 | skip[2] << 16 | int64_t{skip[3]} << 24 : 0;
@@ -103,7 +107,7 @@ std::optional<Mp4Track> Mp4Track::of(ByteSource& source) {
 
   Mp4Track track;
   track.decoder = openDecoder(*stream->codecpar);
-  track.leadingFrames = readLeadingFrames(*format);
+  track.leadingFrames = readLeadingFrames(*format, *stream);
   track.packets = listPackets(*format, *stream, source.size());
   track.claimedSeconds = claimedSecondsOf(*format, *stream);
   if (!track.decoder || track.packets.empty()) return std::nullopt;
