@@ -6,6 +6,8 @@ import type { Files } from './files';
 const AUDIO_FOLDER = 'audio';
 const ARTWORK_FOLDER = 'artwork';
 export const WAVEFORM_FOLDER = 'waveforms';
+/** Chromium lets a database grow only while a whole megabyte is free. A song's takes 0.3 MB. */
+const WAVEFORMS_TO_SPARE = 12;
 
 export const audioPath = (id: string): string => `${AUDIO_FOLDER}/${id}`;
 export const artworkPath = (id: string): string => `${ARTWORK_FOLDER}/${id}.jpg`;
@@ -26,6 +28,11 @@ export async function discard(files: Files, paths: (string | null)[]): Promise<b
     if (path) await files.remove(path).catch(() => (allRemoved = false));
   }
   return allRemoved;
+}
+
+/** Frees a few megabytes, at the cost of waveforms that will be made again. */
+export async function makeRoom(files: Files): Promise<void> {
+  await discard(files, (await files.list(WAVEFORM_FOLDER)).slice(0, WAVEFORMS_TO_SPARE));
 }
 
 interface Strays {

@@ -12,8 +12,8 @@ import {
   audioPathsOf,
   discard,
   findStrays,
+  makeRoom,
   pathsOf,
-  waveformPath,
 } from '@/services/track-files';
 
 export type AnalysisChange = Pick<
@@ -104,8 +104,8 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
         const doomed = get().tracks.filter(isDoomed);
         const ids = doomed.map((track) => track.id);
         await repository.remove(ids).catch(async () => {
-          // On a full disk even a delete has no room for its journal. Waveforms can be made again.
-          await discard(files, ids.map(waveformPath));
+          // On a full disk even a delete has no room for its journal.
+          await makeRoom(files);
           await repository.remove(ids);
         });
         show(get().tracks.filter((track) => !isDoomed(track)));
