@@ -26,6 +26,7 @@ const MAX_STRETCH = 2.5;
 
 /** What tiles are drawn from. */
 export interface TileSource {
+  trackId: string;
   waveform: TrackWaveform | null;
   grid: BeatGrid | null;
   durationMs: number;
@@ -96,8 +97,8 @@ export function viewportToShow(
 }
 
 /**
- * The row to draw next. After a jump or a zoom it holds only what is in view, to be quick, and
- * `complete` is false until a later row has added the spare tiles.
+ * The row to draw next. After a jump or a zoom it holds only what is in view, to be quick. Each
+ * later row adds a spare tile on each side, until it is `complete`.
  */
 export function planRow(
   view: Viewport,
@@ -109,13 +110,18 @@ export function planRow(
   const centre = tileAt(view.centreMs, view.msPerDp);
   // A pinch squeezes tiles by up to √2 before they are redrawn.
   const inView = Math.ceil((Math.SQRT2 * width) / 2 / TILE_DP);
-  const complete =
-    previous?.layer === layer && centre >= previous.first - 1 && centre <= previous.last + 1;
-  const reach = inView + (complete ? SPARE_TILES : 0);
+  if (previous?.layer !== layer || centre < previous.first || centre > previous.last) {
+    return {
+      row: { ...view, layer, first: centre - inView, last: centre + inView },
+      complete: false,
+    };
+  }
+  const fullReach = inView + SPARE_TILES;
+  const reach = Math.min(fullReach, Math.floor((previous.last - previous.first) / 2) + 1);
   // Scratching to and fro across a tile's edge must not drop and redraw the outermost tile.
-  const first = complete && previous.first === centre - reach - 1 ? previous.first : centre - reach;
-  const last = complete && previous.last === centre + reach + 1 ? previous.last : centre + reach;
-  return { row: { ...view, layer, first, last }, complete };
+  const first = previous.first === centre - reach - 1 ? previous.first : centre - reach;
+  const last = previous.last === centre + reach + 1 ? previous.last : centre + reach;
+  return { row: { ...view, layer, first, last }, complete: reach === fullReach };
 }
 
 /** A tile's columns and one more on each side, so that outlines join, cut to the track. */
@@ -130,7 +136,7 @@ function editionOf({ waveform, grid, ...source }: TileSource, columns: Columns):
   const { firstPoint, pointCount } = pointsForColumns(columns);
   const ready = Math.min(pointCount, Math.max(0, (waveform?.readyPoints ?? 0) - firstPoint));
   const parts = [ready, waveform?.fullLevel, grid?.firstBeatMs, grid?.beatMs];
-  return [...parts, source.durationMs, source.halfHeight].join();
+  return [...parts, source.trackId, source.durationMs, source.halfHeight].join();
 }
 
 async function drawTile(source: TileSource, row: TileRow, index: number): Promise<Tile> {
@@ -138,7 +144,9 @@ async function drawTile(source: TileSource, row: TileRow, index: number): Promis
   const { layer, msPerDp } = row;
   const columns = tileColumns(index, msPerDp, durationMs);
   const { firstPoint, pointCount } = pointsForColumns(columns);
-  const levels = (await waveform?.read(firstPoint, pointCount)) ?? new Uint8Array();
+  // Peaks that are missing or unreadable are drawn as a line, and seeking goes on without them.
+  const levels =
+    (await waveform?.read(firstPoint, pointCount).catch(() => null)) ?? new Uint8Array();
   const heights = columnHeights(levels, columns, heightsByLevel(waveform?.fullLevel ?? 1));
 
   const startMs = index * TILE_DP * msPerDp;

@@ -2,7 +2,7 @@
  * Keeps a job that may be asked for on every frame to one run at a time, with a rest after each.
  * Asked for during a run or its rest, it runs once more afterwards.
  */
-export function createPaced(job: () => Promise<void>, restMs: number): () => void {
+export function createPaced(job: () => Promise<void> | void, restMs: number): () => void {
   let busy = false;
   let wanted = false;
 
@@ -10,7 +10,7 @@ export function createPaced(job: () => Promise<void>, restMs: number): () => voi
     wanted = busy;
     if (busy) return;
     busy = true;
-    void job().finally(() =>
+    void Promise.resolve(job()).finally(() =>
       setTimeout(() => {
         busy = false;
         if (wanted) request();

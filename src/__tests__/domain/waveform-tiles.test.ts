@@ -33,6 +33,7 @@ function sourceWithHit(hitMs: number, fields: Partial<TrackWaveform> = {}) {
     ...fields,
   };
   const source: TileSource = {
+    trackId: 'a',
     waveform,
     grid: null,
     durationMs: TWO_HOURS_MS,
@@ -44,7 +45,9 @@ function sourceWithHit(hitMs: number, fields: Partial<TrackWaveform> = {}) {
 
 function rowAt(centreMs: number, spanMs: number) {
   const view = { centreMs, msPerDp: spanMs / WIDTH };
-  return planRow(view, 'bars', WIDTH, planRow(view, 'bars', WIDTH, null).row).row;
+  let plan = planRow(view, 'bars', WIDTH, null);
+  while (!plan.complete) plan = planRow(view, 'bars', WIDTH, plan.row);
+  return plan.row;
 }
 
 /** The times at the middles of the low band's bars that reach full height. */
@@ -93,6 +96,19 @@ describe('waveform tiles', () => {
     const tiles = await drawRow(source, rowAt(0, 7000), []);
     expect(tiles).toHaveLength(1);
     expect(tiles[0].bands[0].match(/M[\d.]+ -0.5V0.5/g)).toHaveLength(25);
+  });
+
+  it('are never reused for another track of the same length', async () => {
+    const row = rowAt(5000, 6000);
+    const first = await drawRow(sourceWithHit(5000).source, row, []);
+    const second = await drawRow({ ...sourceWithHit(60_000).source, trackId: 'b' }, row, first);
+    expect(fullBarsMs(second)).toEqual([]);
+  });
+
+  it('go on as a line when the stored peaks cannot be read', async () => {
+    const { source } = sourceWithHit(0, { read: () => Promise.reject(new Error('Gone')) });
+    const [tile] = await drawRow(source, rowAt(0, 6000), []);
+    expect(tile.bands[0]).toMatch(/^(M\d+ -0.5V0.5)+$/);
   });
 
   it('put lines on the beats, and only on the bars once beats would crowd', async () => {

@@ -16,6 +16,7 @@ import { ViewMarks } from './ViewMarks';
 import { WaveformTile } from './WaveformTile';
 
 interface ScrollingWaveformProps extends Marks {
+  trackId: string;
   waveform: TrackWaveform | null;
   grid: BeatGrid | null;
   durationMs: number;
@@ -31,6 +32,7 @@ const HEADROOM_FROM = 90;
 
 /** The track passing under a fixed playhead. It is only a picture: touches go to a layer above. */
 export const ScrollingWaveform = memo(function ScrollingWaveform({
+  trackId,
   waveform,
   grid,
   durationMs,
@@ -45,13 +47,14 @@ export const ScrollingWaveform = memo(function ScrollingWaveform({
   const halfHeight = (height - headroom) / 2 - space.xs;
   const source = useMemo(
     (): TileSource => ({
+      trackId,
       waveform,
       grid,
       durationMs,
       look: scratching ? 'filled' : 'bars',
       halfHeight,
     }),
-    [waveform, grid, durationMs, scratching, halfHeight],
+    [trackId, waveform, grid, durationMs, scratching, halfHeight],
   );
   const { tiles, shownRow, viewport } = useTiles(source, zoom, width);
 

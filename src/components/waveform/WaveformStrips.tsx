@@ -81,6 +81,7 @@ export function WaveformStrips({
         style={[styles.view, { height: viewHeight }]}
       >
         <ScrollingWaveform
+          trackId={id}
           waveform={waveform}
           grid={grid}
           durationMs={durationMs}

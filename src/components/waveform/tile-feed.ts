@@ -15,7 +15,7 @@ export interface DrawnRow {
 }
 
 interface TileFeed {
-  setSource: (source: TileSource, width: number) => void;
+  setSource: (source: TileSource, width: number, settledSpanMs: number) => void;
   setView: (view: Viewport) => void;
 }
 
@@ -26,7 +26,7 @@ const samePlace = (a: Tile, b: Tile): boolean => a.layer === b.layer && a.index 
 
 /** Draws a new row of tiles whenever the view or its source has moved on from the last. */
 export function createTileFeed(onDrawn: (drawn: DrawnRow) => void): TileFeed {
-  let target: { source: TileSource; width: number } | null = null;
+  let target: { source: TileSource; width: number; msPerDp: number } | null = null;
   let view: Viewport | null = null;
   let last: DrawnRow | null = null;
 
@@ -41,7 +41,7 @@ export function createTileFeed(onDrawn: (drawn: DrawnRow) => void): TileFeed {
       tiles.some((tile) => !before.includes(tile));
     if (!changed) return;
 
-    const leaving = complete ? [] : before.filter((old) => !tiles.some((t) => samePlace(t, old)));
+    const leaving = before.filter((old) => !tiles.some((tile) => samePlace(tile, old)));
     last = { row, tiles };
     onDrawn({ row, tiles: [...leaving, ...tiles] });
     if (!complete) redraw();
@@ -49,8 +49,11 @@ export function createTileFeed(onDrawn: (drawn: DrawnRow) => void): TileFeed {
   const redraw = createPaced(draw, REST_MS);
 
   return {
-    setSource: (source, width) => {
-      target = { source, width };
+    setSource: (source, width, settledSpanMs) => {
+      const msPerDp = settledSpanMs / width;
+      // A new mode brings its zoom and its look together, ahead of word from the UI thread.
+      if (view && msPerDp !== target?.msPerDp) view = { ...view, msPerDp };
+      target = { source, width, msPerDp };
       redraw();
     },
     setView: (next) => {

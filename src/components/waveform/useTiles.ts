@@ -32,7 +32,7 @@ interface Tiles {
 export function useTiles(source: TileSource, { spanMs, settledMs }: Zoom, width: number): Tiles {
   const [drawn, setDrawn] = useState<DrawnRow | null>(null);
   const [feed] = useState(() => createTileFeed(setDrawn));
-  useEffect(() => feed.setSource(source, width), [feed, source, width]);
+  useEffect(() => feed.setSource(source, width, settledMs), [feed, source, width, settledMs]);
 
   const { setView } = feed;
   useAnimatedReaction(
