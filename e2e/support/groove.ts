@@ -11,9 +11,9 @@ const GROOVE_HZ = 0.5;
 const READABLE = 1e-5;
 
 /** A tone a quarter of a cycle apart in the two channels, as on a timecode record. */
-export function grooveTone(seconds: number): Sound {
+export function grooveTone(seconds: number, sampleRate = 16_000): Sound {
   const wave = (shape: (radians: number) => number): Sound =>
-    synthesise({ seconds }, (time) => 0.5 * shape(2 * Math.PI * GROOVE_HZ * time));
+    synthesise({ seconds, sampleRate }, (time) => 0.5 * shape(2 * Math.PI * GROOVE_HZ * time));
   return { ...wave(Math.cos), right: wave(Math.sin).left };
 }
 

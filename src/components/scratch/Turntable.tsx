@@ -2,6 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
+import { OWN_LAYER } from '@/components/ui/own-layer';
 import type { ScratchGeometry } from '@/domain/scratch-hand';
 import { recordAngleDeg } from '@/domain/turntable';
 import { playhead } from '@/hooks/usePlayhead';
@@ -72,8 +73,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     boxShadow: glow(colors.action, 0.3, 32),
   },
-  /** A sliver through the spindle, so that turning it repaints little. */
-  hand: { position: 'absolute', top: 0, bottom: 0, width: 5, alignItems: 'center' },
+  /** A sliver through the spindle, so that little is redrawn as it turns. */
+  hand: { ...OWN_LAYER, position: 'absolute', top: 0, bottom: 0, width: 5, alignItems: 'center' },
   marker: { position: 'absolute', top: '6%', height: '22%' },
   sticker: {
     width: 5,
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
   },
   ghost: { width: 2, justifyContent: 'space-between' },
   dash: { height: '7%', backgroundColor: turntableColors.ghost },
-  label: { borderRadius: radii.pill, overflow: 'hidden' },
+  label: { ...OWN_LAYER, borderRadius: radii.pill, overflow: 'hidden' },
   spindle: {
     position: 'absolute',
     width: '5.6%',

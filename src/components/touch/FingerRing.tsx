@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { OWN_LAYER } from '@/components/ui/own-layer';
 import type { Point } from '@/domain/touch';
 import { colors, radii, tint } from '@/theme';
 
@@ -27,6 +28,7 @@ export function FingerRing({ point }: FingerRingProps): ReactElement {
 
 const styles = StyleSheet.create({
   ring: {
+    ...OWN_LAYER,
     position: 'absolute',
     left: -SIZE / 2,
     top: -SIZE / 2,
