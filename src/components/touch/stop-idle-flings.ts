@@ -1,0 +1,2 @@
+/** Only browsers fling what does not scroll. */
+export function stopIdleFlings(): void {}
