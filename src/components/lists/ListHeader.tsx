@@ -71,7 +71,7 @@ export function ListHeader({ list, tracks, onAddTracks }: ListHeaderProps): Reac
           {list.name}
         </Text>
         <Text variant="caption" color={colors.textSoft} numberOfLines={1}>
-          {summariseTracks(tracks)}
+          {tracks.length > 0 ? summariseTracks(tracks) : `Empty ${kindName}`}
         </Text>
       </View>
     </View>

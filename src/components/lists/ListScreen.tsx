@@ -45,6 +45,7 @@ export function ListScreen({ list }: ListScreenProps): ReactElement {
       <Chip
         label={`Transition out of ${track.title}, ${seconds} seconds`}
         text={`${seconds} s`}
+        style={styles.transition}
         onPress={() =>
           router.navigate({ pathname: '/transition', params: { listId, entryId: id } })
         }
@@ -87,5 +88,6 @@ export function ListScreen({ list }: ListScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  transition: { marginLeft: space.sm },
   capsule: { paddingTop: space.xs, paddingHorizontal: sizes.gutter },
 });

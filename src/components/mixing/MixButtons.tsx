@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { playerStore, usePlayer } from '@/stores/app/player';
 import { space } from '@/theme';
+
+/** On a narrower screen, or with larger text, the icons would cut the words short. */
+const WIDTH_FOR_ICONS = 360;
 
 const { mixNow, toggleAutoMix } = playerStore.getState();
 
@@ -11,12 +14,14 @@ const { mixNow, toggleAutoMix } = playerStore.getState();
 export function MixButtons(): ReactElement {
   const canMix = usePlayer((player) => player.canMix);
   const autoMix = usePlayer((player) => player.autoMix);
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= WIDTH_FOR_ICONS;
   return (
     <View style={styles.row}>
       <Button
         compact
         label="Mix Now"
-        icon="flash"
+        icon={hasIcons ? 'flash' : undefined}
         look="primary"
         disabled={!canMix}
         onPress={mixNow}
@@ -25,7 +30,7 @@ export function MixButtons(): ReactElement {
       <Button
         compact
         label="Auto Mix"
-        icon="infinite"
+        icon={hasIcons ? 'infinite' : undefined}
         active={autoMix}
         onPress={toggleAutoMix}
         style={styles.button}

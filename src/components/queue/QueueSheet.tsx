@@ -12,11 +12,14 @@ import { countTracks } from '@/lib/words';
 import { playerStore, usePlayer } from '@/stores/app/player';
 import { colors, sizes, space } from '@/theme';
 
+const HOW_TO_ADD = 'Long-press a track in the Library, then choose Play next or Add to queue.';
+
 const { clearUpcoming, moveItem, playItem, removeItem, togglePlay } = playerStore.getState();
 
 export function QueueSheet(): ReactElement {
   const track = usePlayer((player) => player.track);
   const queue = usePlayer((player) => player.queue);
+  const repeatsAll = usePlayer((player) => player.repeat === 'all');
   const upcoming = useMemo(() => upcomingItems(queue), [queue]);
 
   return (
@@ -33,7 +36,9 @@ export function QueueSheet(): ReactElement {
         <EmptyState
           icon="list-outline"
           title="Queue is empty"
-          hint="Long-press a track in the Library, then choose Play next or Add to queue."
+          hint={
+            track && repeatsAll ? `Repeat is on, so play starts over. ${HOW_TO_ADD}` : HOW_TO_ADD
+          }
         />
       ) : (
         <>

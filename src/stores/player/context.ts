@@ -43,8 +43,8 @@ export interface PlayerValues {
   /** As it is heard, with any tempo or key that a mix gave it. */
   deckState: DeckState;
   passesKeyLock: boolean;
-  /** Why each skipped track could not be played, by track id. */
-  unplayable: ReadonlyMap<string, string>;
+  /** The ids of tracks that failed to open. They are passed over until the user asks for them. */
+  unplayable: ReadonlySet<string>;
 }
 
 export const IDLE_PLAYER: PlayerValues = {
@@ -59,7 +59,7 @@ export const IDLE_PLAYER: PlayerValues = {
   canMix: false,
   deckState: NEUTRAL_DECK,
   passesKeyLock: false,
-  unplayable: new Map(),
+  unplayable: new Set(),
 };
 
 /** What the parts of the player store share. */
@@ -119,7 +119,7 @@ export function createPlayerContext(
       const { unplayable } = get();
       if (!unplayable.has(track.id) && deps.library.getState().byId.has(track.id)) {
         deps.reportError(`${message}: “${track.title}” was skipped`);
-        update({ unplayable: new Map(unplayable).set(track.id, message) });
+        update({ unplayable: new Set(unplayable).add(track.id) });
       }
       return true;
     },

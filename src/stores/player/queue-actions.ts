@@ -56,14 +56,14 @@ export function createQueueActions(context: PlayerContext, transport: Transport)
     const queue = startQueue(items, index, { shuffle, userOrdered }, random);
     const keyLockFrom = start === 'auto mix' ? voiceOnDeck(get()) : null;
     transport.open(queue, { playing: true, keyLockFrom });
-    update({ unplayable: new Map(), ...(start === 'auto mix' && { autoMix: true }) });
+    update({ unplayable: new Set(), ...(start === 'auto mix' && { autoMix: true }) });
   }
 
   function add(trackId: string, place: 'next' | 'last'): void {
     const item: QueueItem = { id: newId(), trackId, transitionSec: null, source: 'user' };
     const queue = enqueue(get().queue, item, place);
     if (queue.currentId === item.id) return transport.open(queue, { playing: false });
-    const unplayable = new Map(get().unplayable);
+    const unplayable = new Set(get().unplayable);
     unplayable.delete(trackId);
     update({ queue, unplayable });
   }

@@ -96,7 +96,7 @@ export function createTransport(context: PlayerContext, memory: DeckMemory): Tra
     const voice = options.keyLockFrom ? withPassedKeyLock(options.keyLockFrom, own) : own;
     uncountedTrackId = startMs === 0 ? track.id : null;
     // A track that is asked for again gets another try: its file may be back.
-    const unplayable = new Map(get().unplayable);
+    const unplayable = new Set(get().unplayable);
     unplayable.delete(track.id);
     const { playing } = options;
     update({
