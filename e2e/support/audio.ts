@@ -25,7 +25,7 @@ export async function tapOutput(target: Page | BrowserContext): Promise<void> {
   await target.addInitScript({ path: projectPath('e2e', 'support', 'output-tap.js') });
 }
 
-const samplesOf = (base64: string): Float32Array =>
+export const samplesOf = (base64: string): Float32Array =>
   new Float32Array(new Uint8Array(Buffer.from(base64, 'base64')).buffer);
 
 /** What sounds while `action` runs, and for `afterSeconds` more. */

@@ -14,14 +14,12 @@ import { EngineError } from '../src/engine-error';
 import type { AudioInfo } from '../src/host';
 import type { AudioSource } from '../wasm/reader';
 import { ReaderInstance } from '../wasm/reader-instance';
+import { timelineOf, type Timeline } from './codec-timeline';
 import { isFileGone } from './stored-files';
 
 const CACHE_BYTES = 1 << 20;
 /** As many as `mixToStereo` takes. */
 const MOST_CHANNELS = 8;
-/** Opus adapts for this long before it sounds as it would have. The others overlap by a packet. */
-const OPUS_PRE_ROLL_SECONDS = 0.5;
-const PRE_ROLL_FRAMES = 8192;
 
 interface Block {
   firstFrame: number;
@@ -35,7 +33,7 @@ async function formatOf(input: Input, track: InputAudioTrack): Promise<string> {
   return container === ADTS ? 'aac' : 'm4a';
 }
 
-/** AAC, Vorbis and Opus through WebCodecs. Time 0 is the first sample after the encoder's delay. */
+/** AAC, Vorbis and Opus through WebCodecs. Samples are placed by their timestamps. */
 export class CodecSource implements AudioSource {
   static async open(module: WebAssembly.Module, blob: Blob): Promise<CodecSource> {
     const source = new BlobSource(blob, { maxCacheSize: CACHE_BYTES });
@@ -44,16 +42,15 @@ export class CodecSource implements AudioSource {
       const track = await input.getPrimaryAudioTrack();
       if (!track || !(await track.canDecode())) throw new EngineError('unsupported');
       const sink = new AudioSampleSink(track);
+      const timeline = await timelineOf(track, blob);
       // Only decoding tells the true rate: HE-AAC comes out at twice what its header may say.
       for await (const sample of sink.samples()) {
         const { sampleRate, numberOfChannels } = sample;
         sample.close();
-        const frames = Math.round((await track.computeDuration()) * sampleRate);
+        const frames = Math.round((timeline.endSeconds - timeline.startSeconds) * sampleRate);
         if (frames <= 0 || numberOfChannels > MOST_CHANNELS) break;
         const info = { format: await formatOf(input, track), sampleRate, frames };
-        const opus = (await track.getCodec()) === 'opus';
-        const preRollSeconds = opus ? OPUS_PRE_ROLL_SECONDS : PRE_ROLL_FRAMES / sampleRate;
-        return new CodecSource(info, input, sink, preRollSeconds, new ReaderInstance(module));
+        return new CodecSource(info, input, sink, timeline, new ReaderInstance(module));
       }
       throw new EngineError('unsupported');
     } catch (error) {
@@ -71,7 +68,7 @@ export class CodecSource implements AudioSource {
     readonly info: AudioInfo,
     private readonly input: Input,
     private readonly sink: AudioSampleSink,
-    private readonly preRollSeconds: number,
+    private readonly timeline: Timeline,
     private readonly mixer: ReaderInstance,
   ) {}
 
@@ -108,7 +105,8 @@ export class CodecSource implements AudioSource {
 
   private async decodeBlock(fromFrame: number): Promise<Block | null> {
     const { sampleRate } = this.info;
-    this.samples ??= this.sink.samples(fromFrame / sampleRate - this.preRollSeconds);
+    const { startSeconds, preRollSeconds } = this.timeline;
+    this.samples ??= this.sink.samples(startSeconds + fromFrame / sampleRate - preRollSeconds);
     const { value: sample } = await this.samples.next();
     if (!sample) return null;
     const { numberOfFrames: frames, numberOfChannels: channels, timestamp } = sample;
@@ -117,7 +115,8 @@ export class CodecSource implements AudioSource {
     sample.copyTo(shared, { planeIndex: 0, format: 'f32' });
     sample.close();
     this.mixer.wasm.mixToStereo(shared.byteOffset, channels, frames, stereo.byteOffset);
-    return { firstFrame: Math.round(timestamp * sampleRate), frames, planar: stereo.slice() };
+    const firstFrame = Math.round((timestamp - startSeconds) * sampleRate);
+    return { firstFrame, frames, planar: stereo.slice() };
   }
 
   private stop(): void {
