@@ -41,8 +41,8 @@ const alphabetical = (text: string): string =>
 function remembered<Value>(compute: (track: Track) => Value): (track: Track) => Value {
   const values = new WeakMap<Track, Value>();
   return (track) => {
-    const value = values.get(track) ?? compute(track);
-    values.set(track, value);
+    let value = values.get(track);
+    if (value === undefined) values.set(track, (value = compute(track)));
     return value;
   };
 }
@@ -55,6 +55,11 @@ const SORT_KEYS: Record<SortField, (track: Track) => string | number | null> = {
   addedAt: (track) => track.addedAt,
   bpm: effectiveBpm,
 };
+
+/** Works out now what searching and sorting these tracks will need. */
+export function prepareTracks(tracks: readonly Track[]): void {
+  for (const keyOf of [searchText, SORT_KEYS.title, SORT_KEYS.artist]) tracks.forEach(keyOf);
+}
 
 /** Choosing the current field again turns it round. */
 export const sortAfterChoosing = (current: Sort, field: SortField): Sort => ({

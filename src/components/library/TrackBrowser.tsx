@@ -1,12 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCell } from '@/components/ui/ListCell';
-import { DEFAULT_SORT, searchTracks, sortTracks } from '@/domain/library-view';
+import { DEFAULT_SORT } from '@/domain/library-view';
 import type { Track } from '@/domain/models';
 import { useBarsInset } from '@/hooks/useBarsInset';
+import { useLibraryView } from '@/hooks/useLibraryView';
 import { playerStore } from '@/stores/app/player';
 import { sizes, space } from '@/theme';
 
@@ -26,20 +27,19 @@ export function TrackBrowser({ tracks }: TrackBrowserProps): ReactElement {
   const list = useRef<FlashListRef<Track>>(null);
   const [query, setQuery] = useState('');
   const [sort, setSort] = useState(DEFAULT_SORT);
-  const sorted = useMemo(() => sortTracks(tracks, sort), [tracks, sort]);
-  const shown = useMemo(() => searchTracks(sorted, query), [sorted, query]);
+  const shown = useLibraryView(tracks, sort, query);
   const paddingBottom = useBarsInset();
 
-  const play = useCallback(
-    (track: Track) => {
-      Keyboard.dismiss();
-      playerStore.getState().playTracks(
-        shown.map(({ id }) => id),
-        shown.indexOf(track),
-      );
-    },
-    [shown],
-  );
+  // `play` never changes, so a row is drawn again only when its own track does.
+  const latestShown = useRef(shown);
+  useLayoutEffect(() => {
+    latestShown.current = shown;
+  }, [shown]);
+  const play = useCallback((track: Track) => {
+    Keyboard.dismiss();
+    const ids = latestShown.current.map(({ id }) => id);
+    playerStore.getState().playTracks(ids, ids.indexOf(track.id));
+  }, []);
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
 
   return (
@@ -66,6 +66,7 @@ export function TrackBrowser({ tracks }: TrackBrowserProps): ReactElement {
         keyExtractor={(track) => track.id}
         renderItem={({ item }) => <LibraryRow track={item} onPlay={play} />}
         CellRendererComponent={ListCell}
+        drawDistance={2 * sizes.trackRowPitch}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="always"
         onScrollBeginDrag={() => Keyboard.dismiss()}

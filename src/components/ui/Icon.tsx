@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { colors, iconSizes } from '@/theme';
 
@@ -12,6 +12,10 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = iconSizes.md, color = colors.text }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = iconSizes.md,
+  color = colors.text,
+}: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={color} />;
-}
+});

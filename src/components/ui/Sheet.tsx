@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -7,19 +7,12 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
-import { useDismissKey } from '@/hooks/useDismissKey';
-import { goBack } from '@/lib/go-back';
-import { colors, durationsMs, radii, space, springs } from '@/theme';
+import { useDropToClose } from '@/hooks/useDropToClose';
+import { colors, radii, space } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -41,9 +34,6 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const CLOSE_DISTANCE = 130;
-const CLOSE_SPEED = 800;
-
 /** The whole of a sheet's route. To close it from code, call `goBack`. */
 export function Sheet({
   title,
@@ -58,30 +48,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const drop = useSharedValue(height);
-
-  const raise = useCallback(() => drop.set(withSpring(0, springs.sheet)), [drop]);
-  useEffect(raise, [raise]);
-
-  const close = useCallback(() => {
-    void Promise.resolve(mayClose?.() ?? true).then((allowed) => {
-      if (!allowed) return raise();
-      drop.set(
-        withTiming(height, { duration: durationsMs.close }, (finished) => {
-          if (finished) scheduleOnRN(goBack);
-        }),
-      );
-    });
-  }, [drop, height, mayClose, raise]);
-  useDismissKey(close);
-
-  const drag = Gesture.Pan()
-    .activeOffsetY(space.lg)
-    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) =>
-      scheduleOnRN(translationY > CLOSE_DISTANCE || velocityY > CLOSE_SPEED ? close : raise),
-    );
-
+  const { drop, close, pullDown } = useDropToClose({ rises: true, mayClose });
   const fade = useAnimatedStyle(() => ({ opacity: 1 - drop.get() / height }));
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
@@ -106,7 +73,7 @@ export function Sheet({
           slide,
         ]}
       >
-        <GestureDetector gesture={drag}>
+        <GestureDetector gesture={pullDown}>
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={styles.header}>

@@ -10,7 +10,7 @@ interface WashProps {
   trackId: string | null;
   /** During a transition, the track that is fading out. */
   outgoingTrackId?: string | null | undefined;
-  /** The crossfade position: 0 shows the outgoing track and 1, or null, the current one. */
+  /** The crossfade position: 1 shows the current track and 0, or null, the outgoing one. */
   mix?: Pick<SharedValue<number | null>, 'get'>;
 }
 
@@ -52,7 +52,7 @@ const Pools = memo(function Pools({ trackId }: Pick<WashProps, 'trackId'>): Reac
 
 /** The opaque page behind a screen, tinted in a track's colours. */
 export function Wash({ trackId, outgoingTrackId, mix }: WashProps): ReactElement {
-  const dissolve = useAnimatedStyle(() => ({ opacity: 1 - (mix?.get() ?? 1) }));
+  const dissolve = useAnimatedStyle(() => ({ opacity: 1 - (mix?.get() ?? 0) }));
   return (
     <View aria-hidden style={styles.layer}>
       <Pools trackId={trackId} />
