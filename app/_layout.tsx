@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AppFrame } from '@/components/startup/AppFrame';
 import { StartupGate } from '@/components/startup/StartupGate';
+import { stopIdleFlings } from '@/components/touch/stop-idle-flings';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Notices } from '@/components/ui/Notices';
 import { usePlayhead } from '@/hooks/usePlayhead';
@@ -14,6 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 void SplashScreen.preventAutoHideAsync();
 void startApp();
+stopIdleFlings();
 
 export default function RootLayout(): ReactElement {
   usePlayhead();

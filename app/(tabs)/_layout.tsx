@@ -11,7 +11,7 @@ import { TabBar } from '@/navigation/TabBar';
  * A browser stacks the tabs, which would show through one another. Those not chosen stay laid
  * out, since a list with no size forgets its place.
  */
-const UNCHOSEN = Platform.select({ web: { visibility: 'hidden' } as ViewStyle });
+const UNCHOSEN = Platform.select<ViewStyle>({ web: { visibility: 'hidden' } });
 
 export default function TabsLayout(): ReactElement {
   return (

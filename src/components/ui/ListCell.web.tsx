@@ -30,7 +30,7 @@ function putInOrder(list: Element): void {
  */
 export function ListCell({ index, ref, ...view }: ListCellProps): ReactElement {
   const cell = useRef<View>(null);
-  useImperativeHandle(ref, () => cell.current, []);
+  useImperativeHandle<View | null, View | null>(ref, () => cell.current, []);
 
   useLayoutEffect(() => {
     const element = cell.current as unknown as Element;
