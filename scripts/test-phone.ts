@@ -5,7 +5,7 @@ import { projectPath } from './lib/project';
 
 const DEBIAN_PACKAGES = [
   'ccache',
-  'clang',
+  'clang-16',
   'ffmpeg',
   'g++',
   'libavcodec-dev',
@@ -37,7 +37,7 @@ function aptGet(...args: string[]): void {
 const missing = DEBIAN_PACKAGES.filter((name) => !isInstalled(name));
 if (missing.length > 0) {
   aptGet('update');
-  aptGet('install', '--no-install-recommends', ...missing);
+  aptGet('install', '--no-remove', '--no-install-recommends', ...missing);
 }
 
 const vitest = projectPath('node_modules/vitest/vitest.mjs');

@@ -66,6 +66,6 @@ PHONE_FLAGS := -std=c++20 -stdlib=libc++ -Wall -Wextra -Wshorten-64-to-32 -Werro
 
 $(OUT)/warnings/%.cpp.o: /%.cpp
 	@mkdir -p $(@D)
-	ccache clang++ $(PHONE_FLAGS) -c $< -o $@
+	ccache clang++-16 $(PHONE_FLAGS) -c $< -o $@
 
 warnings: $(call objects,warnings,$(OURS))
