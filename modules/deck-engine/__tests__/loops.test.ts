@@ -28,6 +28,11 @@ test('a loop closed just behind the playhead keeps the beat', async () => {
   expect(positionAt(heard, 800)).toBeCloseTo(2300, 1);
 });
 
+test('a loop that is shortened keeps the beat', async () => {
+  const calls = [...playFrom(2000), at(0, 'startLoop', 2000, 4000), loop(1360)];
+  expect(positionAt(await hear(ruler(), { durationMs: 1800, calls }), 1700)).toBeCloseTo(2200, 1);
+});
+
 test('switching it off plays on from the same spot', async () => {
   const calls = [...playFrom(2000), loop(), at(1200, 'stopLoop')];
   expect(positionAt(await hear(ruler(), { durationMs: 2100, calls }), 2000)).toBeCloseTo(3000, 1);

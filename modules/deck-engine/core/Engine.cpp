@@ -98,6 +98,8 @@ void Engine::apply(const Command& command) {
     case CommandKind::pause:
       return deck_.takeOver().setPlaying(false);
     case CommandKind::seek:
+      // A jump wins over a drag or a glide, whose next move would undo it.
+      if (scrubbing) voice.transport.returnToMotor();
       return deck_.takeOver().seek(value);
     case CommandKind::setRate:
       return voice.transport.setRate(value);

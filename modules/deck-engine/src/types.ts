@@ -90,7 +90,7 @@ export interface DeckEngine extends DeckGestures {
   /** At the end of a track with no next one, this starts it again. */
   play(): void;
   pause(): void;
-  /** Ends a loop if it lands outside it. Under a scratching finger it re-anchors the track. */
+  /** Ends a drag, and a loop that it lands outside. Under a scratch it re-anchors the track. */
   seek(positionMs: number): void;
   setRate(rate: number): void;
   setPitchSemitones(semitones: number): void;

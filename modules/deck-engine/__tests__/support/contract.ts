@@ -184,6 +184,15 @@ export const CONTRACT: Record<string, (rig: ContractRig) => Promise<void>> = {
     same('scrubId', rig.engine.position().scrubId, 7);
   },
 
+  async 'a jump during a glide wins'(rig) {
+    await rig.engine.load(rig.uris.first);
+    rig.engine.beginScrub();
+    rig.engine.seek(500);
+    rig.engine.endScrub(3000, 1);
+    await rig.advance(200);
+    isNear(rig, 500, 0.1);
+  },
+
   async 'a drag that outlives its track does not seek the new one'(rig) {
     await playFrom(rig, 1000);
     rig.engine.beginScrub();

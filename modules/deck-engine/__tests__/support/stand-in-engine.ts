@@ -117,7 +117,10 @@ export function createStandInEngine(
       change({ playing: uri !== null, positionMs: over ? 0 : state.positionMs });
     },
     pause: () => change({ playing: false, mix: null }),
-    seek,
+    seek(ms) {
+      seek(ms);
+      if (state.motion === 'scrubbed') change({ motion: 'motor' });
+    },
     setRate(rate) {
       tempo = rate;
       change({});

@@ -87,8 +87,10 @@ void Transport::startLoop(double startMs, double endMs) {
   const auto end =
       std::min(start + static_cast<int64_t>(placeOf(endMs - startMs)), source().frames);
   if (source().msOf(end - start) < kShortestLoopMs) return;
+  // A loop that is shortened wraps, and so stays on the beat.
+  const bool resized = loop() && loop()->start == start;
   changeLoop(Tape::Loop{start, end, false});
-  if (source().msOf(place_ - end) > kLateLoopOutMs) jumpTo(start);
+  if (!resized && source().msOf(place_ - end) > kLateLoopOutMs) jumpTo(start);
 }
 
 void Transport::changeLoop(const std::optional<Tape::Loop>& next) {
