@@ -54,7 +54,7 @@ function snapshot(page: Page): Promise<{ poolFile: string; base64: string } | nu
   }, POOL);
 }
 
-async function openCopy(page: Page): Promise<{ poolFile: string; connection: Connection }> {
+export async function openCopy(page: Page): Promise<{ poolFile: string; connection: Connection }> {
   // Two readings that agree cannot have had a write run through either of them.
   for (let before = await snapshot(page); ;) {
     const after = await snapshot(page);
