@@ -1,10 +1,17 @@
-import { createSerial } from '@/lib/serial';
 import type { Files } from './files';
 
 const folders = new Map<string, Promise<FileSystemDirectoryHandle>>();
 const imageUrls = new Map<string, string>();
-/** A file that is being rewritten can be neither read nor removed, so those take turns. */
-const serial = createSerial();
+const lastTasks = new Map<string, Promise<unknown>>();
+
+/** A file that is being rewritten can be neither read nor removed, so calls on one take turns. */
+function inTurn<Result>(path: string, task: () => Promise<Result>): Promise<Result> {
+  const result = (lastTasks.get(path) ?? Promise.resolve()).then(task, task).finally(() => {
+    if (lastTasks.get(path) === result) lastTasks.delete(path);
+  });
+  lastTasks.set(path, result);
+  return result;
+}
 
 function folderNamed(name: string): Promise<FileSystemDirectoryHandle> {
   const folder =
@@ -57,7 +64,7 @@ export const files: Files = {
   },
 
   stat: (path) =>
-    serial(() => storedFile(path)).then((file) => ({ sizeBytes: file.size }), nullIfMissing),
+    inTurn(path, () => storedFile(path)).then((file) => ({ sizeBytes: file.size }), nullIfMissing),
 
   async list(folder) {
     const paths: string[] = [];
@@ -66,14 +73,14 @@ export const files: Files = {
   },
 
   read: (path, offset, length) =>
-    serial(async () => {
+    inTurn(path, async () => {
       const range = (await storedFile(path)).slice(offset, offset + length);
       return new Uint8Array(await range.arrayBuffer());
     }),
 
-  write: (path, bytes) => serial(() => writeTo(path, bytes, false)),
+  write: (path, bytes) => inTurn(path, () => writeTo(path, bytes, false)),
 
-  append: (path, bytes) => serial(() => writeTo(path, bytes, true)),
+  append: (path, bytes) => inTurn(path, () => writeTo(path, bytes, true)),
 
   async copyIn(source, path, { signal, onProgress }) {
     // Without this the browser may clear the library to make room. Firefox asks the user first.
@@ -91,7 +98,7 @@ export const files: Files = {
   },
 
   remove: (path) =>
-    serial(async () => {
+    inTurn(path, async () => {
       const [folder, name] = await locate(path);
       await folder.removeEntry(name).catch(nullIfMissing);
       const url = imageUrls.get(path);

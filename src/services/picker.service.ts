@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import type { AudioPicker } from './files';
+import type { AudioPicker, PickedFile } from './files';
 
 /** Android types some Ogg files as applications, and a browser goes by what the system knows. */
 const AUDIO_TYPES = Platform.select({
@@ -10,15 +10,23 @@ const AUDIO_TYPES = Platform.select({
   default: ['audio/*'],
 });
 
+let showing: Promise<PickedFile[]> | undefined;
+
+async function show(): Promise<PickedFile[]> {
+  // The picker's own copy to the cache would take the space twice, before any check or progress.
+  const { assets } = await getDocumentAsync({
+    type: AUDIO_TYPES,
+    multiple: true,
+    copyToCacheDirectory: false,
+  });
+  return (assets ?? []).map(({ name, size, uri }) => ({ name, sizeBytes: size ?? null, uri }));
+}
+
 export const audioPicker: AudioPicker = {
-  async pick() {
-    // The picker's own copy to the cache would take the space twice, before any check or progress.
-    const { assets } = await getDocumentAsync({
-      type: AUDIO_TYPES,
-      multiple: true,
-      copyToCacheDirectory: false,
-    });
-    return (assets ?? []).map(({ name, size, uri }) => ({ name, sizeBytes: size ?? null, uri }));
+  pick() {
+    // A browser may never say that its picker was left. A phone refuses to show a second.
+    if (Platform.OS === 'web') return show();
+    return (showing ??= show().finally(() => (showing = undefined)));
   },
 
   release({ uri }) {

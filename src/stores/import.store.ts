@@ -102,8 +102,8 @@ export function createImportStore(deps: ImportDeps): StoreApi<ImportState> {
           );
           return [];
         });
-        // Some browsers never say that a picker was left, so a second may have been opened.
-        if (get().phase !== 'choosing') return chosen.forEach((file) => picker.release(file));
+        // After a double tap, the other call has taken the files.
+        if (get().phase !== 'choosing') return;
         batch = new AbortController();
         const addedAt = Date.now();
         const items = chosen.map(({ name }, index) => ({

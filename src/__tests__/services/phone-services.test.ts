@@ -43,7 +43,7 @@ function placeFile(path: string, bytes: Uint8Array) {
   return pathToFileURL(join(phone.root, path)).href;
 }
 
-async function startImport(uri: string) {
+async function startImport(uri: string, { taps = 1 } = {}) {
   const app = await createTestLibrary([], { files } as never);
   const probe = async () => ({ format: 'mp3', sampleRate: 44100, frames: 44100 });
   const library = app.library.getState();
@@ -55,7 +55,7 @@ async function startImport(uri: string) {
   });
   const assets = [{ uri, name: 'song.mp3', size: SONG.length }];
   vi.mocked(getDocumentAsync).mockResolvedValue({ assets } as never);
-  const ended = store.getState().start();
+  const ended = Promise.all(Array.from({ length: taps }, store.getState().start));
   return { ...app, store, status: ended.then(() => statusText(store.getState().items[0])) };
 }
 
@@ -83,6 +83,13 @@ test('on iOS the picker’s copy is removed, and the track outlives a move of st
 
   fs.renameSync(phone.root, (phone.root += ' updated'));
   expect(fs.readFileSync(fileURLToPath(files.engineUri(track.fileUri)))).toEqual(SONG);
+});
+
+test('a double tap on Import opens one picker, and imports its files once', async () => {
+  const app = await startImport(placeFile('tmp/song.mp3', SONG), { taps: 2 });
+  expect(await app.status).toBe('Added');
+  expect(getDocumentAsync).toHaveBeenCalledOnce();
+  expect(app.library.getState().tracks).toHaveLength(1);
 });
 
 test('a file written in pieces is read back by range', async () => {
