@@ -1,0 +1,1 @@
+export { LyricsSheet as default } from '@/components/lyrics/LyricsSheet';

@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import type { TouchableProps } from '@/components/ui/Touchable';
+import { LOOP_BEATS } from '@/domain/loops';
+import { effectiveBpm } from '@/domain/track';
+import { playhead } from '@/hooks/usePlayhead';
+import { formatTimeTenths } from '@/lib/time';
+import { useControls } from '@/stores/app/controls';
+import { usePlayer } from '@/stores/app/player';
+import { colors } from '@/theme';
+import { controlColors } from '@/theme/controls';
+
+import { Pad } from './Pad';
+import { PanelRows, type TabProps } from './PanelRows';
+
+interface LoopPadProps extends TouchableProps {
+  text: string;
+  caption: string;
+}
+
+function LoopPad({ text, caption, ...pad }: LoopPadProps): ReactElement {
+  return (
+    <Pad {...pad} color={pad.active ? controlColors.loop : null}>
+      <Text variant="bodyStrong" color={pad.active ? controlColors.loop : colors.text}>
+        {text}
+      </Text>
+      <Text variant="unit" color={colors.textSoft} numberOfLines={1}>
+        {caption}
+      </Text>
+    </Pad>
+  );
+}
+
+const timeOr = (ms: number | undefined): string => (ms === undefined ? '–' : formatTimeTenths(ms));
+
+/** The pads act as the finger lands, since that is the moment the player is timing. */
+export function LoopControls({ tall }: TabProps): ReactElement {
+  const { activeLoop, savedLoop, loopInMs, ...controls } = useControls((state) => state);
+  const hasBpm = usePlayer(({ track }) => track !== null && effectiveBpm(track) !== null);
+  const waiting = loopInMs !== null;
+
+  const beats = LOOP_BEATS.map((count) => {
+    const unit = count === 1 ? 'beat' : 'beats';
+    return (
+      <LoopPad
+        key={count}
+        label={`Loop ${count} ${unit}`}
+        text={`${count}`}
+        caption={hasBpm ? unit : 'no BPM'}
+        active={activeLoop?.beats === count}
+        disabled={!hasBpm}
+        onPressIn={() => controls.loopBeats(count, playhead.positionMs.get())}
+      />
+    );
+  });
+  const manual = (
+    <>
+      <LoopPad
+        label="Loop in"
+        text="In"
+        caption={timeOr(loopInMs ?? savedLoop?.startMs)}
+        active={waiting}
+        onPressIn={() => controls.loopIn(playhead.positionMs.get())}
+      />
+      <LoopPad
+        label="Loop out"
+        text="Out"
+        caption={timeOr(waiting ? undefined : savedLoop?.endMs)}
+        disabled={!waiting}
+        onPressIn={() => controls.loopOut(playhead.positionMs.get())}
+      />
+      <LoopPad
+        label="Loop"
+        role="switch"
+        text="Loop"
+        caption={activeLoop ? 'on' : 'off'}
+        active={activeLoop !== null}
+        disabled={!savedLoop}
+        onPressIn={controls.toggleLoop}
+      />
+    </>
+  );
+
+  return (
+    <PanelRows
+      tall={tall}
+      rows={[
+        { name: 'Beats', content: beats },
+        { name: 'In/Out', content: manual },
+      ]}
+    />
+  );
+}
