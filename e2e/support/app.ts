@@ -25,8 +25,13 @@ export class App {
       .waitFor({ state: 'attached' });
   }
 
+  /** By its whole name or, for a row whose name goes on to its hint, by what comes before the comma. */
   button(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
+    const named = this.page.getByRole('button', { name, exact: true });
+    if (typeof name !== 'string') return named;
+    const escaped = name.replace(/[^\w\s]/g, '\\$&');
+    const row = this.page.getByRole('button', { name: new RegExp(`^${escaped}, `) });
+    return named.or(row);
   }
 
   /** The Library's rows: all of them, or those that show this text. */

@@ -24,7 +24,11 @@ export function ActionRow({
   ...touchable
 }: ActionRowProps): ReactElement {
   return (
-    <Touchable {...touchable} style={[styles.row, style]}>
+    <Touchable
+      {...touchable}
+      label={hint ? `${touchable.label}, ${hint}` : touchable.label}
+      style={[styles.row, style]}
+    >
       <IconTile icon={icon} color={destructive ? colors.dangerText : colors.actionText} />
       <View style={styles.words}>
         <Text
