@@ -49,6 +49,13 @@ describe('release', () => {
     },
   );
 
+  test('a flick whose lift is delivered late still throws', async () => {
+    const calls = flick(-8).map((each) =>
+      each.call === 'endScratch' ? { ...each, atMs: 480 } : each,
+    );
+    expect(speedAt(await scratch(calls), 620)).toBeLessThan(-3);
+  });
+
   test('a backspin can be caught', async () => {
     const heard = await scratch([...flick(-8), at(600, 'beginScratch', 600)]);
     expect(peak(slice(heard, 660))).toBe(0);

@@ -19,6 +19,7 @@ constexpr double kFitWidthIntervals = 0.7;
 constexpr double kNarrowestFitMs = 9;
 constexpr double kFitReachWidths = 5;
 constexpr double kLiftWindowMs = 40;
+constexpr double kLeastSpeedKept = 0.3;
 
 }  // namespace
 
@@ -117,7 +118,9 @@ FingerPath::Point FingerPath::at(double timeMs) const {
 double FingerPath::speedAtLift(double timeMs) const {
   if (timeMs - lastStampMs_ > kLiftWindowMs) return 0;
   const double earlierMs = at(newest().timeMs - kLiftWindowMs).offsetMs;
-  return (newest().offsetMs - earlierMs) / kLiftWindowMs;
+  const double speed = (newest().offsetMs - earlierMs) / kLiftWindowMs;
+  // A hand that has all but stopped by the end of that, or has turned back, throws nothing.
+  return at(newest().timeMs).speed * speed > kLeastSpeedKept * speed * speed ? speed : 0;
 }
 
 }  // namespace deck

@@ -13,6 +13,8 @@ constexpr double kSpinGlideMs = 8;
 constexpr double kRunUpMs = 75;
 // The fastest ordinary strokes peak just under this.
 constexpr double kFlickSpeed = 4;
+// If the lift arrives late the record has begun to brake, and is first brought back up to speed.
+constexpr double kWindUpMs = 10;
 constexpr double kThrowMsPerSpeed = 110;
 constexpr double kLongestThrowMs = 900;
 // The path is played out for no longer than this after a lift, whatever its stamps say.
@@ -50,14 +52,14 @@ void Platter::lift(double stampMs) {
 }
 
 void Platter::block() {
-  if (state_ != State::thrown) return;
+  if (!isThrown()) return;
   speed_ = 0;
   glide(State::runningUp, kRunUpMs);
 }
 
 Motion Platter::motion() const {
   if (isHeld()) return Motion::held;
-  return state_ == State::thrown ? Motion::thrown : Motion::motor;
+  return isThrown() ? Motion::thrown : Motion::motor;
 }
 
 Move Platter::advance(double elapsedMs, double motorSpeed) {
@@ -70,7 +72,7 @@ Move Platter::advance(double elapsedMs, double motorSpeed) {
   } else if (state_ == State::following || state_ == State::lifting) {
     move = follower_.advance(elapsedMs, speed_);
   } else {
-    move.speedTo = nextGlideSpeed(elapsedMs, motorSpeed);
+    move.speedTo = nextGlideSpeed(elapsedMs, state_ == State::windingUp ? liftSpeed_ : motorSpeed);
   }
   speed_ = move.speedTo;
   glideLeftMs_ -= elapsedMs;
@@ -79,6 +81,8 @@ Move Platter::advance(double elapsedMs, double motorSpeed) {
     // A finger that stopped on a paused deck leaves the record exactly where it stopped.
     const bool placing = motorSpeed == 0 && liftSpeed_ == 0 && move.speedFrom != 0;
     if (!(follower_.isBehind() || placing) || glideLeftMs_ <= 0) letGo();
+  } else if (state_ == State::windingUp && glideLeftMs_ <= 0) {
+    glide(State::thrown, std::min(kThrowMsPerSpeed * std::abs(liftSpeed_), kLongestThrowMs));
   } else if (!isHeld() && glideLeftMs_ <= 0) {
     state_ = State::motor;
   }
@@ -86,12 +90,10 @@ Move Platter::advance(double elapsedMs, double motorSpeed) {
 }
 
 void Platter::letGo() {
-  // A hand that has already turned back, or stopped, throws nothing.
-  if (std::abs(liftSpeed_) > kFlickSpeed && liftSpeed_ * speed_ > 0) {
-    glide(State::thrown, std::min(kThrowMsPerSpeed * std::abs(liftSpeed_), kLongestThrowMs));
-  } else {
-    glide(State::runningUp, kRunUpMs);
-  }
+  if (std::abs(liftSpeed_) <= kFlickSpeed) return glide(State::runningUp, kRunUpMs);
+  // A flick that was still gathering speed keeps it.
+  if (speed_ / liftSpeed_ > 1) liftSpeed_ = speed_;
+  glide(State::windingUp, kWindUpMs);
 }
 
 void Platter::glide(State state, double lengthMs) {
@@ -99,15 +101,15 @@ void Platter::glide(State state, double lengthMs) {
   glideMs_ = glideLeftMs_ = lengthMs;
 }
 
-// Shrinks what is left of the difference from the motor's speed, so the glide ends on time even if
-// play, pause or the tempo changes that speed midway. A throw sheds speed fastest at first.
-double Platter::nextGlideSpeed(double elapsedMs, double motorSpeed) {
+// Shrinks what is left of the difference from the goal, so the glide ends on time even if
+// play, pause or the tempo changes the goal midway. A throw sheds speed fastest at first.
+double Platter::nextGlideSpeed(double elapsedMs, double goalSpeed) {
   const auto remaining = [&](double leftMs) {
     const double share = std::max(leftMs, 0.0) / glideMs_;
     return state_ == State::thrown ? share * share : easeInOut(share);
   };
   const double kept = remaining(glideLeftMs_ - elapsedMs) / remaining(glideLeftMs_);
-  return motorSpeed + (speed_ - motorSpeed) * kept;
+  return goalSpeed + (speed_ - goalSpeed) * kept;
 }
 
 }  // namespace deck

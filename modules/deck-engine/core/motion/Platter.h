@@ -29,12 +29,13 @@ class Platter {
   Move advance(double elapsedMs, double motorSpeed);
 
  private:
-  enum class State { motor, following, spinning, lifting, thrown, runningUp };
+  enum class State { motor, following, spinning, lifting, windingUp, thrown, runningUp };
 
   bool isHeld() const { return state_ == State::following || state_ == State::spinning; }
+  bool isThrown() const { return state_ == State::windingUp || state_ == State::thrown; }
   void letGo();
   void glide(State state, double lengthMs);
-  double nextGlideSpeed(double elapsedMs, double motorSpeed);
+  double nextGlideSpeed(double elapsedMs, double goalSpeed);
 
   Follower follower_;
   State state_ = State::motor;
