@@ -11,6 +11,12 @@ export function DeckActions(): ReactElement {
     <View style={styles.row}>
       <MixButtons />
       <IconButton
+        icon="chatbox-ellipses-outline"
+        label="Lyrics"
+        size={sizes.touch}
+        onPress={() => router.push('/lyrics')}
+      />
+      <IconButton
         icon="list"
         label="Queue"
         size={sizes.touch}

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { ControlPanel } from '@/components/controls/ControlPanel';
 import { ScratchPads } from '@/components/scratch/ScratchPads';
 import { Turntable } from '@/components/scratch/Turntable';
 import { WaveformCard } from '@/components/waveform/WaveformCard';
 import { deckLayout } from '@/domain/deck-layout';
 import type { Track } from '@/domain/models';
+import type { DropToClose } from '@/hooks/useDropToClose';
+import { useControls } from '@/stores/app/controls';
 import { useDeckView } from '@/stores/app/deck-view';
 import { usePlayer } from '@/stores/app/player';
 
@@ -15,13 +18,12 @@ import { DeckArtwork } from './DeckArtwork';
 import { DeckHeader } from './DeckHeader';
 import { DeckSummary } from './DeckSummary';
 import { Transport } from './Transport';
-import type { DeckClosing } from './useDeckClosing';
 
 interface DeckBandsProps {
   track: Track;
   width: number;
   height: number;
-  closing: DeckClosing;
+  closing: DropToClose;
 }
 
 /** The Deck from top to bottom. Bands keep their place in the tree, so none remounts under a finger. */
@@ -30,12 +32,16 @@ export function DeckBands({ track, width, height, closing }: DeckBandsProps): Re
   const setMode = useDeckView((state) => state.setMode);
   const onTurntable = useDeckView((state) => state.surface === 'turntable');
   const folded = useDeckView((state) => state.panelFolded);
+  const setFolded = useDeckView((state) => state.setPanelFolded);
+  const cues = useControls((state) => state.cues);
+  const loop = useControls((state) => state.activeLoop);
   const playing = usePlayer((state) => state.playing);
   const layout = deckLayout({ width, height }, onTurntable ? 'turntable' : mode, folded);
 
   return (
     <View style={[styles.bands, { width, height, gap: layout.gap }]}>
       <DeckHeader trackId={track.id} width={width} onClose={closing.close} />
+      {/* Only the title band closes the Deck, so that no drag on a surface can. */}
       <GestureDetector gesture={closing.pullDown}>
         <View collapsable={false} style={{ height: layout.summary }}>
           <DeckSummary
@@ -64,12 +70,18 @@ export function DeckBands({ track, width, height, closing }: DeckBandsProps): Re
           track={track}
           mode={onTurntable ? 'scratch' : mode}
           onModeChange={setMode}
+          cues={cues}
+          loop={loop}
           layout={onTurntable ? 'slim' : 'full'}
         />
       </View>
       {layout.pads > 0 && <ScratchPads height={layout.pads} zoom={!onTurntable} />}
       <Transport height={layout.transport} />
-      <View style={{ height: layout.panel }} />
+      <ControlPanel
+        height={layout.panel}
+        folded={layout.panelFolds && folded}
+        onFoldedChange={layout.panelFolds ? setFolded : undefined}
+      />
       {layout.showsActions && <DeckActions />}
     </View>
   );

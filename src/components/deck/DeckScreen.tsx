@@ -1,19 +1,19 @@
 import { audioPlatform } from '@deck-engine/index';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlayerWash } from '@/components/track/PlayerWash';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MIN_DECK_HEIGHT } from '@/domain/deck-layout';
+import { useDropToClose } from '@/hooks/useDropToClose';
 import { useSpaceKey } from '@/hooks/useSpaceKey';
 import { usePlayer } from '@/stores/app/player';
 import { sizes, space } from '@/theme';
 
 import { DeckBands } from './DeckBands';
-import { useDeckClosing } from './useDeckClosing';
 
 /** Narrow phones give their gutters to the controls. */
 const NARROW_WIDTH = 380;
@@ -22,7 +22,9 @@ export function DeckScreen(): ReactElement {
   const track = usePlayer((state) => state.track);
   const insets = useSafeAreaInsets();
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
-  const closing = useDeckClosing();
+  const closing = useDropToClose({ rises: false });
+  const { drop } = closing;
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
   useSpaceKey(usePlayer((state) => state.togglePlay));
   useEffect(() => {
@@ -63,7 +65,7 @@ export function DeckScreen(): ReactElement {
           paddingTop: Math.max(insets.top, space.sm),
           paddingBottom: Math.max(insets.bottom, space.md),
         },
-        closing.style,
+        slide,
       ]}
     >
       <PlayerWash />

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { deckBpm, deckKey } from '@/domain/deck-state';
 import type { Track } from '@/domain/models';
+import { signed } from '@/lib/signed';
 import { usePlayer } from '@/stores/app/player';
 import { colors, iconSizes, radii, space, tint } from '@/theme';
 import { keyColor } from '@/theme/track-colors';
@@ -28,9 +29,6 @@ interface ReadoutProps {
 }
 
 const MAX_FONT_SCALE = 1.1;
-
-const signed = (value: number, digits: number): string =>
-  `${value < 0 ? '−' : '+'}${Math.abs(value).toFixed(digits)}`;
 
 function Readout({ form, name, value, color, shift, locked, testID }: ReadoutProps): ReactElement {
   const large = form === 'large';
