@@ -17,11 +17,13 @@ async function main(files: string[]): Promise<void> {
   for (const file of files) {
     // npm runs scripts from the project's root, wherever it was called.
     const path = resolve(process.env.INIT_CWD ?? '', file);
-    const { durationMs, bpm, firstBeatMs, key } = await analyzer.analyze(path).catch((error: Error) => {
-      console.error(`${file}: ${error.message}`);
-      process.exitCode = 1;
-      return UNKNOWN;
-    });
+    const { durationMs, bpm, firstBeatMs, key } = await analyzer
+      .analyze(path)
+      .catch((error: Error) => {
+        console.error(`${file}: ${error.message}`);
+        process.exitCode = 1;
+        return UNKNOWN;
+      });
     console.log(JSON.stringify({ file, durationMs, bpm, firstBeatMs, key }));
   }
 }

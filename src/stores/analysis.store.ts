@@ -92,7 +92,8 @@ export function createAnalysisStore(deps: AnalysisDeps): AnalysisStore {
     const isNew = track.analysisState === 'pending';
     // While an evicted waveform is rebuilt, its overview is already whole.
     const stored = isNew ? undefined : waveforms.get(id);
-    await attempts.begin(id);
+    // A file that has been analysed once has shown that it is safe.
+    if (isNew) await attempts.begin(id);
     try {
       const analysis = await analyzer.analyze(files.engineUri(track.fileUri), {
         tags: { bpm: track.bpmDetected, key: track.keyDetected },
@@ -185,8 +186,11 @@ export function createAnalysisStore(deps: AnalysisDeps): AnalysisStore {
       if (started) return;
       interrupted = await attempts.unfinished();
       for (const [id, count] of interrupted) {
-        if (count >= MOST_UNFINISHED_ATTEMPTS) await save(id, { analysisState: 'failed' });
-        if (count >= MOST_UNFINISHED_ATTEMPTS || !trackOf(id)) await attempts.end(id);
+        if (trackOf(id)?.analysisState === 'pending') {
+          if (count < MOST_UNFINISHED_ATTEMPTS) continue;
+          await save(id, { analysisState: 'failed' });
+        }
+        await attempts.end(id);
       }
       library.subscribe(schedule);
       library.getState().onDeleted(async (ids) => {

@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { BAND_COUNT, heightsByLevel, MS_PER_POINT, type TrackWaveform } from '@/domain/waveform-detail';
+import {
+  BAND_COUNT,
+  heightsByLevel,
+  MS_PER_POINT,
+  type TrackWaveform,
+} from '@/domain/waveform-detail';
 import { danceMusic, synthesise, tone } from '../../../scripts/lib/synth-music';
 import { analyzeSound } from '../support/analyze-sound';
 
@@ -14,25 +19,35 @@ async function heightsAt(waveform: TrackWaveform, ms: number) {
 }
 
 describe('the waveform', () => {
-  it.each([8000, 22050, 44100, 96000])('draws a click within 2 ms in every band at %d Hz', async (sampleRate) => {
-    const sound = synthesise({ seconds: 62, sampleRate }, () => 0);
-    sound.right[Math.round(61.2345 * sampleRate)] = 1;
-    const { waveform } = await analyzeSound(sound);
-    const levels = await waveform.read(30_000, 1000);
-    for (const band of [0, 1, 2].map((index) => bandOf(levels, index))) {
-      const drawnAtMs = (30_000 + band.indexOf(Math.max(...band)) + 0.5) * MS_PER_POINT;
-      expect(Math.abs(drawnAtMs - 61_234.5)).toBeLessThanOrEqual(2);
-    }
-  });
+  it.each([8000, 22050, 44100, 96000])(
+    'draws a click within 2 ms in every band at %d Hz',
+    async (sampleRate) => {
+      const sound = synthesise({ seconds: 62, sampleRate }, () => 0);
+      sound.right[Math.round(61.2345 * sampleRate)] = 1;
+      const { waveform } = await analyzeSound(sound);
+      const levels = await waveform.read(30_000, 1000);
+      for (const band of [0, 1, 2].map((index) => bandOf(levels, index))) {
+        const drawnAtMs = (30_000 + band.indexOf(Math.max(...band)) + 0.5) * MS_PER_POINT;
+        expect(Math.abs(drawnAtMs - 61_234.5)).toBeLessThanOrEqual(2);
+      }
+    },
+  );
 
-  it.each([[60, 0], [800, 1], [8000, 2]])('draws %d Hz in band %d', async (hz, band) => {
+  it.each([
+    [60, 0],
+    [800, 1],
+    [8000, 2],
+  ])('draws %d Hz in band %d', async (hz, band) => {
     const heights = await heightsAt((await analyzeSound(tone({ seconds: 3, hz }))).waveform, 1000);
     expect(heights.splice(band, 1)[0]).toBeGreaterThan(0.9);
     expect(Math.max(...heights)).toBeLessThan(0.15);
   });
 
   it('fills the view with a recording at −40 dB, and keeps its proportions despite a pop', async () => {
-    const sound = synthesise({ seconds: 20 }, (time) => (time < 10 ? 0.01 : 0.005) * Math.sin(5000 * time));
+    const sound = synthesise(
+      { seconds: 20 },
+      (time) => (time < 10 ? 0.01 : 0.005) * Math.sin(5000 * time),
+    );
     sound.left[1000] = 1;
     const { waveform } = await analyzeSound(sound);
     expect((await heightsAt(waveform, 5000))[1]).toBe(1);
@@ -47,7 +62,8 @@ describe('the waveform', () => {
   });
 
   it('shows the breakdown in an overview of about 2,000 values', async () => {
-    const { overview } = (await analyzeSound(danceMusic({ seconds: 60, bpm: 128, key: '8A' }))).waveform;
+    const { overview } = (await analyzeSound(danceMusic({ seconds: 60, bpm: 128, key: '8A' })))
+      .waveform;
     const lows = bandOf(overview, 0);
     expect(overview).toHaveLength(1998);
     expect(Math.max(...overview)).toBe(1);
@@ -70,6 +86,8 @@ describe('the waveform', () => {
   it('stops when it is no longer wanted', async () => {
     const controller = new AbortController();
     const options = { signal: controller.signal, onWaveform: () => controller.abort() };
-    await expect(analyzeSound(tone({ seconds: 30, hz: 800 }), options)).rejects.toThrow('cancelled');
+    await expect(analyzeSound(tone({ seconds: 30, hz: 800 }), options)).rejects.toThrow(
+      'cancelled',
+    );
   });
 });

@@ -12,7 +12,9 @@ const mapSamples = (sound: Sound, change: (sample: number) => number): Sound => 
 
 function oneAfterAnother(...sounds: Sound[]): Sound {
   const join = (side: 'left' | 'right') =>
-    new Float32Array(new Uint8Array(Buffer.concat(sounds.map((sound) => Buffer.from(sound[side].buffer)))).buffer);
+    new Float32Array(
+      new Uint8Array(Buffer.concat(sounds.map((sound) => Buffer.from(sound[side].buffer)))).buffer,
+    );
   return { sampleRate: sounds[0].sampleRate, left: join('left'), right: join('right') };
 }
 
@@ -26,7 +28,8 @@ function speech(seconds: number, seed: number): Sound {
       syllable = { start: time, end, next: end + 0.4 * random() ** 3, hz: 100 + 60 * random() };
     }
     const age = time - syllable.start;
-    const loudness = time < syllable.end ? Math.min(1, age / 0.02, (syllable.end - time) / 0.04) : 0;
+    const loudness =
+      time < syllable.end ? Math.min(1, age / 0.02, (syllable.end - time) / 0.04) : 0;
     return 0.3 * loudness * (((syllable.hz * age * (1 - 0.4 * age)) % 1) - 0.5);
   });
 }
@@ -34,7 +37,10 @@ function speech(seconds: number, seed: number): Sound {
 function noise(seconds: number, seed: number): Sound {
   const random = seededRandom(seed);
   let rumble = 0;
-  return synthesise({ seconds, sampleRate: 16000 }, () => (rumble = 0.9 * rumble + 0.1 * (random() - 0.5)));
+  return synthesise(
+    { seconds, sampleRate: 16000 },
+    () => (rumble = 0.9 * rumble + 0.1 * (random() - 0.5)),
+  );
 }
 
 describe('tempo and grid', () => {
@@ -65,7 +71,9 @@ describe('tempo and grid', () => {
   });
 
   it('starts the grid where the music starts', async () => {
-    const { firstBeatMs } = await analyzeSound(clicks({ seconds: 15, bpm: 120, firstBeatMs: 3210 }));
+    const { firstBeatMs } = await analyzeSound(
+      clicks({ seconds: 15, bpm: 120, firstBeatMs: 3210 }),
+    );
     expect(Math.abs(firstBeatMs - 3210)).toBeLessThanOrEqual(4);
   });
 
@@ -91,7 +99,10 @@ describe('tempo and grid', () => {
     expect(await analyzeSound(make())).toMatchObject({ bpm: null, firstBeatMs: null });
   });
 
-  it.each([['speech', speech], ['noise', noise]])('invents no tempo or key for %s of any length', async (_, make) => {
+  it.each([
+    ['speech', speech],
+    ['noise', noise],
+  ])('invents no tempo or key for %s of any length', async (_, make) => {
     for (let seed = 1; seed <= 20; seed++) {
       expect(await analyzeSound(make(5 + 2 * seed, seed))).toMatchObject({ bpm: null, key: null });
     }

@@ -14,13 +14,21 @@ const pending = (...ids: string[]) => ids.map((id) => makeTrack(id, { analysisSt
 function channel<Value>() {
   let controller: ReadableStreamDefaultController<Value>;
   const reader = new ReadableStream<Value>({ start: (it) => void (controller = it) }).getReader();
-  return { send: (value: Value) => controller.enqueue(value), next: async () => (await reader.read()).value };
+  return {
+    send: (value: Value) => controller.enqueue(value),
+    next: async () => (await reader.read()).value,
+  };
 }
 
 /** The app with an analyzer that shows half a waveform, then waits to be told how to end. */
 async function startApp(tracks: Track[], storage?: Parameters<typeof createTestLibrary>[1]) {
   const app = await createTestLibrary(tracks, storage);
-  const runs = channel<{ id: string; tags: unknown; finish: (bpm?: number) => void; fail: () => void }>();
+  const runs = channel<{
+    id: string;
+    tags: unknown;
+    finish: (bpm?: number) => void;
+    fail: () => void;
+  }>();
   const analyze = (uri: string, { tags, signal, onWaveform }: AnalyzeOptions) =>
     new Promise<Analysis>((resolve, reject) => {
       const fail = () => reject(new Error('Stopped'));
@@ -33,7 +41,14 @@ async function startApp(tracks: Track[], storage?: Parameters<typeof createTestL
       };
       function finish(bpm = 124) {
         addHalf();
-        resolve({ bpm, firstBeatMs: 30, key: '8A', durationMs: 20, waveform: builder.snapshot(), levels: builder.levels });
+        resolve({
+          bpm,
+          firstBeatMs: 30,
+          key: '8A',
+          durationMs: 20,
+          waveform: builder.snapshot(),
+          levels: builder.levels,
+        });
       }
       addHalf();
       runs.send({ id: uri.split('/').pop(), tags, finish, fail });
@@ -82,7 +97,12 @@ describe('background analysis', () => {
     expect(await app.finishNext(2)).toBe('ab');
     await app.library.getState().addTrack(pending('c')[0], { fingerprint: 0, lyrics: null });
     expect(await app.finishNext(1)).toBe('c');
-    expect((await app.restart()).track('c')).toMatchObject({ analysisState: 'done', bpmDetected: 124, firstBeatMs: 30, keyDetected: '8A' });
+    expect((await app.restart()).track('c')).toMatchObject({
+      analysisState: 'done',
+      bpmDetected: 124,
+      firstBeatMs: 30,
+      keyDetected: '8A',
+    });
   });
 
   it('puts aside other work for the loaded track and the next, then returns to it', async () => {
@@ -109,19 +129,26 @@ describe('background analysis', () => {
     await app.library.getState().editTrack('a', { title: 'Mine', bpmOverride: 99 });
     run.finish();
     await app.idle();
-    expect((await app.restart()).track('a')).toMatchObject({ title: 'Mine', bpmOverride: 99, bpmDetected: 124 });
+    expect((await app.restart()).track('a')).toMatchObject({
+      title: 'Mine',
+      bpmOverride: 99,
+      bpmDetected: 124,
+    });
   });
 
-  it.each(['during', 'at the end of'])('leaves nothing of a track deleted %s its analysis', async (when) => {
-    const app = await startApp(pending('a', 'b'));
-    const run = await app.nextRun();
-    const deleted = app.library.getState().deleteTrack('a');
-    if (when !== 'during') run.finish();
-    await deleted;
-    expect(await app.finishNext(1)).toBe('b');
-    expect([...app.files.stored.keys()].filter((path) => path.endsWith('/a'))).toEqual([]);
-    expect(app.errors).toEqual([]);
-  });
+  it.each(['during', 'at the end of'])(
+    'leaves nothing of a track deleted %s its analysis',
+    async (when) => {
+      const app = await startApp(pending('a', 'b'));
+      const run = await app.nextRun();
+      const deleted = app.library.getState().deleteTrack('a');
+      if (when !== 'during') run.finish();
+      await deleted;
+      expect(await app.finishNext(1)).toBe('b');
+      expect([...app.files.stored.keys()].filter((path) => path.endsWith('/a'))).toEqual([]);
+      expect(app.errors).toEqual([]);
+    },
+  );
 
   it('returns last to a track that was cut short, and gives up on one that stops the app twice', async () => {
     const first = await startApp(pending('a', 'b'));

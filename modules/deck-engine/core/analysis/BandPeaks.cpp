@@ -20,9 +20,7 @@ uint8_t levelOfPeak(float amplitude) {
 }  // namespace
 
 BandPeaks::BandPeaks(double sampleRate)
-    : sampleRate_(sampleRate),
-      channels_{{{{kLowsEndHz, sampleRate}, {kHighsStartHz, sampleRate}},
-                 {{kLowsEndHz, sampleRate}, {kHighsStartHz, sampleRate}}}} {}
+    : sampleRate_(sampleRate), lows_(kLowsEndHz, sampleRate), highs_(kHighsStartHz, sampleRate) {}
 
 // Counted from the start, so that a point of 88.2 frames does not drift over hours.
 int64_t BandPeaks::endOfPoint() const {
@@ -31,22 +29,35 @@ int64_t BandPeaks::endOfPoint() const {
 
 void BandPeaks::feed(const float* left, const float* right, int frames,
                      std::vector<uint8_t>& levels) {
-  int64_t end = endOfPoint();
-  for (int index = 0; index < frames; ++index) {
-    const float samples[] = {left[index], right[index]};
-    for (size_t side = 0; side < channels_.size(); ++side) {
-      const auto [low, rest] = channels_[side].lows.split(samples[side]);
-      const auto [mid, high] = channels_[side].highs.split(rest);
-      peaks_[0] = std::max(peaks_[0], std::abs(low));
-      peaks_[1] = std::max(peaks_[1], std::abs(mid));
-      peaks_[2] = std::max(peaks_[2], std::abs(high));
-    }
-    for (++frame_; frame_ >= end; end = endOfPoint()) {
-      for (const float peak : peaks_) levels.push_back(levelOfPeak(peak));
-      peaks_ = {};
-      ++point_;
-    }
+  while (frames > 0) {
+    const int64_t end = endOfPoint();
+    const int count = static_cast<int>(std::min<int64_t>(frames, end - frame_));
+    measure(left, right, count);
+    left += count;
+    right += count;
+    frames -= count;
+    frame_ += count;
+    if (frame_ < end) return;
+    for (const Lanes peak : peaks_) levels.push_back(levelOfPeak(std::max(peak[0], peak[1])));
+    peaks_ = {};
+    ++point_;
   }
+}
+
+void BandPeaks::measure(const float* left, const float* right, int frames) {
+  auto lows = lows_;
+  auto highs = highs_;
+  auto peaks = peaks_;
+  for (int index = 0; index < frames; ++index) {
+    const auto [low, rest] = lows.split(Lanes{left[index], right[index], 0, 0});
+    const auto [mid, high] = highs.split(rest);
+    peaks[0] = greaterLanes(peaks[0], greaterLanes(low, -low));
+    peaks[1] = greaterLanes(peaks[1], greaterLanes(mid, -mid));
+    peaks[2] = greaterLanes(peaks[2], greaterLanes(high, -high));
+  }
+  lows_ = lows;
+  highs_ = highs;
+  peaks_ = peaks;
 }
 
 }  // namespace deck

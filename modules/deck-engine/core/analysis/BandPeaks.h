@@ -5,6 +5,7 @@
 #include <vector>
 
 #include "BandSplitter.h"
+#include "Lanes.h"
 
 namespace deck {
 
@@ -21,16 +22,14 @@ class BandPeaks {
   void feed(const float* left, const float* right, int frames, std::vector<uint8_t>& levels);
 
  private:
-  struct Channel {
-    BandSplitter lows;
-    BandSplitter highs;
-  };
-
+  void measure(const float* left, const float* right, int frames);
   int64_t endOfPoint() const;
 
   double sampleRate_;
-  std::array<Channel, 2> channels_;
-  std::array<float, kBands> peaks_{};
+  // The left channel is in the first lane, and the right in the second.
+  BandSplitter<Lanes> lows_;
+  BandSplitter<Lanes> highs_;
+  std::array<Lanes, kBands> peaks_{};
   int64_t frame_ = 0;
   int64_t point_ = 0;
 };

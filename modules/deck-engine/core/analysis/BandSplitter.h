@@ -6,42 +6,43 @@
 
 namespace deck {
 
-// A two-pole Butterworth filter that gives its low-pass and high-pass outputs together.
+// A two-pole Butterworth filter that gives its low-pass and high-pass outputs together, for a
+// float or for `Lanes`. Loops work on a local copy, so that its state stays in registers.
+template <typename Sample>
 class BandSplitter {
  public:
   struct Bands {
-    float below;
-    float above;
+    Sample below;
+    Sample above;
   };
 
   BandSplitter(double cutoffHz, double sampleRate) {
     const double gain = std::tan(std::numbers::pi * std::min(cutoffHz / sampleRate, 0.45));
-    gain_ = static_cast<float>(gain);
-    feedback_ = static_cast<float>(gain + std::numbers::sqrt2);
-    scale_ = static_cast<float>(1 / (1 + gain * (gain + std::numbers::sqrt2)));
+    const double scale = 1 / (1 + gain * (gain + std::numbers::sqrt2));
+    feedback_ += static_cast<float>(gain + std::numbers::sqrt2);
+    toAbove_ += static_cast<float>(scale);
+    toBand_ += static_cast<float>(2 * gain * scale);
+    toLow_ += static_cast<float>(gain * gain * scale);
+    gain_ += static_cast<float>(gain);
   }
 
-  // The trapezoidal state-variable form, which stays exact in floats at a low cutoff.
-  Bands split(float sample) {
-    const float above = (sample + dither_ - feedback_ * bandState_ - lowState_) * scale_;
-    const float bandStep = gain_ * above;
-    const float band = bandState_ + bandStep;
-    const float lowStep = gain_ * band;
-    const float below = lowState_ + lowStep;
-    bandState_ = band + bandStep;
+  // The trapezoidal state-variable form, which stays exact in floats at a low cutoff, multiplied
+  // out so that each sample waits on few steps of the last.
+  Bands split(Sample sample) {
+    const Sample drive = (sample + dither_ - lowState_) - feedback_ * bandState_;
+    const Sample lowStep = gain_ * bandState_ + toLow_ * drive;
+    const Sample below = lowState_ + lowStep;
+    bandState_ += toBand_ * drive;
     lowState_ = below + lowStep;
     dither_ = -dither_;
-    return {below, above};
+    return {below, toAbove_ * drive};
   }
 
  private:
-  float gain_;
-  float feedback_;
-  float scale_;
-  float bandState_ = 0;
-  float lowState_ = 0;
+  Sample gain_{}, feedback_{}, toAbove_{}, toBand_{}, toLow_{};
+  Sample bandState_{}, lowState_{};
   // Far below hearing. Without it, silence decays into denormal numbers, which are slow.
-  float dither_ = 1e-15f;
+  Sample dither_ = Sample{} + 1e-12f;
 };
 
 }  // namespace deck

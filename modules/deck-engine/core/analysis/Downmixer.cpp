@@ -12,15 +12,21 @@ Downmixer::Downmixer(double sampleRate)
       framesPerOutput_(sampleRate / kRate) {}
 
 void Downmixer::feed(const float* left, const float* right, int frames, std::vector<float>& mono) {
+  filtered_.front() = filtered_.back();
+  filtered_.resize(frames + 1);
+  auto [first, second] = antiAlias_;
   for (int index = 0; index < frames; ++index) {
-    float sample = (left[index] + right[index]) / 2;
-    for (BandSplitter& filter : antiAlias_) sample = filter.split(sample).below;
-    for (; position_ < 1; position_ += framesPerOutput_) {
-      mono.push_back(previous_ + (sample - previous_) * static_cast<float>(position_));
-    }
-    position_ -= 1;
-    previous_ = sample;
+    filtered_[index + 1] = second.split(first.split((left[index] + right[index]) / 2).below).below;
   }
+  antiAlias_ = {first, second};
+
+  double position = position_;
+  for (; position < frames; position += framesPerOutput_) {
+    const int index = static_cast<int>(position);
+    const float share = static_cast<float>(position - index);
+    mono.push_back(filtered_[index] + (filtered_[index + 1] - filtered_[index]) * share);
+  }
+  position_ = position - frames;
 }
 
 }  // namespace deck

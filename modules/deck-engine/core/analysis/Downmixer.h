@@ -18,11 +18,12 @@ class Downmixer {
   void feed(const float* left, const float* right, int frames, std::vector<float>& mono);
 
  private:
-  std::array<BandSplitter, 2> antiAlias_;
+  std::array<BandSplitter<float>, 2> antiAlias_;
   double framesPerOutput_;
-  // Where the next output lies, in input frames after `previous_`.
+  // Where the next output lies, in input frames after the first of `filtered_`.
   double position_ = 1;
-  float previous_ = 0;
+  // The last frame of the call before, then those of this one.
+  std::vector<float> filtered_{0};
 };
 
 }  // namespace deck

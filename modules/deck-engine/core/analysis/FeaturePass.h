@@ -17,7 +17,7 @@ class FeaturePass {
  public:
   explicit FeaturePass(double sampleRate);
 
-  // For mono, pass the same samples twice. How the track is cut into calls changes nothing.
+  // For mono, pass the same samples twice. The track may be cut into calls anywhere.
   void feed(const float* left, const float* right, int frames);
   // Call it once, after the last frame. It completes the last block with silence.
   void finish();

@@ -4,12 +4,14 @@
 #include <cmath>
 
 #include "Downmixer.h"
+#include "Lanes.h"
 
 namespace deck {
 namespace {
 
 // 40 ms: long enough to tell notes apart, and short enough to place a drum.
 constexpr int kOnsetWindow = 512;
+constexpr int kOnsetBins = kOnsetWindow / 2;
 // Octaves below 100 Hz are only a bin or two wide, and are weighted as one.
 constexpr float kLowestOctaveBins = 100.0f * kOnsetWindow / Downmixer::kRate;
 
@@ -17,24 +19,29 @@ constexpr float kLowestOctaveBins = 100.0f * kOnsetWindow / Downmixer::kRate;
 
 OnsetEnvelope::OnsetEnvelope()
     : spectrogram_(kOnsetWindow, Downmixer::kRate / kFramesPerSecond),
-      previous_(kOnsetWindow / 2) {}
+      loudness_(kOnsetBins),
+      previous_(kOnsetBins),
+      octaveWeights_(kOnsetBins) {
+  for (int bin = 0; bin < kOnsetBins; ++bin) octaveWeights_[bin] = 1 / (bin + kLowestOctaveBins);
+}
 
 void OnsetEnvelope::feed(const std::vector<float>& mono, std::vector<float>& flux) {
   spectrogram_.feed(mono);
   while (spectrogram_.advance()) {
-    float byBin = 0;
-    float byOctave = 0;
-    float total = 0;
-    for (size_t bin = 1; bin < previous_.size(); ++bin) {
-      // A root evens out loud and soft partials as a logarithm would, but alike at any volume.
-      const float loudness = std::sqrt(spectrogram_.magnitudes()[bin]);
-      const float rise = std::max(0.0f, loudness - previous_[bin]);
+    // A root evens out loud and soft partials as a logarithm would, but alike at any volume.
+    const std::vector<float>& magnitudes = spectrogram_.magnitudes();
+    std::transform(magnitudes.begin(), magnitudes.end(), loudness_.begin(),
+                   [](float magnitude) { return std::sqrt(magnitude); });
+    Lanes byBin{}, byOctave{}, total{};
+    for (int bin = 0; bin < kOnsetBins; bin += kLaneCount) {
+      const Lanes loudness = loadLanes(&loudness_[bin]);
+      const Lanes rise = greaterLanes(Lanes{}, loudness - loadLanes(&previous_[bin]));
       byBin += rise;
-      byOctave += rise / (static_cast<float>(bin) + kLowestOctaveBins);
+      byOctave += rise * loadLanes(&octaveWeights_[bin]);
       total += loudness;
-      previous_[bin] = loudness;
     }
-    flux.insert(flux.end(), {byBin, byOctave, total});
+    previous_.swap(loudness_);
+    flux.insert(flux.end(), {sumOfLanes(byBin), sumOfLanes(byOctave), sumOfLanes(total)});
   }
 }
 

@@ -20,7 +20,9 @@ class OnsetEnvelope {
 
  private:
   Spectrogram spectrogram_;
+  std::vector<float> loudness_;
   std::vector<float> previous_;
+  std::vector<float> octaveWeights_;
 };
 
 }  // namespace deck

@@ -3,6 +3,8 @@
 #include <cmath>
 #include <numbers>
 
+#include "Lanes.h"
+
 namespace deck {
 
 Spectrogram::Spectrogram(int size, int hop)
@@ -44,27 +46,47 @@ bool Spectrogram::advance() {
     real_[bitReversed_[index]] = pending_[start_ + 2 * index] * window_[2 * index];
     imaginary_[bitReversed_[index]] = pending_[start_ + 2 * index + 1] * window_[2 * index + 1];
   }
+  transformFours();
   transform();
   measure();
   start_ += hop_;
   return true;
 }
 
-// A radix-2 FFT in place.
+// The first two rounds of the FFT, which are too narrow for lanes and need no multiplying.
+void Spectrogram::transformFours() {
+  for (int group = 0; group < bins_; group += kLaneCount) {
+    float* real = &real_[group];
+    float* imaginary = &imaginary_[group];
+    const Lanes x = {real[0] + real[1], real[0] - real[1], real[2] + real[3], real[2] - real[3]};
+    const Lanes y = {imaginary[0] + imaginary[1], imaginary[0] - imaginary[1],
+                     imaginary[2] + imaginary[3], imaginary[2] - imaginary[3]};
+    storeLanes(real, Lanes{x[0] + x[2], x[1] + y[3], x[0] - x[2], x[1] - y[3]});
+    storeLanes(imaginary, Lanes{y[0] + y[2], y[1] - x[3], y[0] - y[2], y[1] + x[3]});
+  }
+}
+
+// The other rounds of a radix-2 FFT, in place.
 void Spectrogram::transform() {
-  for (int width = 1; width < bins_; width *= 2) {
-    for (int group = 0; group < bins_; group += 2 * width) {
-      for (int index = 0; index < width; ++index) {
+  float* const real = real_.data();
+  float* const imaginary = imaginary_.data();
+  const float* const cosines = cosines_.data();
+  const float* const sines = sines_.data();
+  for (int width = kLaneCount, bins = bins_; width < bins; width *= 2) {
+    for (int group = 0; group < bins; group += 2 * width) {
+      for (int index = 0; index < width; index += kLaneCount) {
         const int near = group + index;
         const int far = near + width;
-        const float cosine = cosines_[width + index];
-        const float sine = sines_[width + index];
-        const float real = real_[far] * cosine - imaginary_[far] * sine;
-        const float imaginary = real_[far] * sine + imaginary_[far] * cosine;
-        real_[far] = real_[near] - real;
-        imaginary_[far] = imaginary_[near] - imaginary;
-        real_[near] += real;
-        imaginary_[near] += imaginary;
+        const Lanes cosine = loadLanes(cosines + width + index);
+        const Lanes sine = loadLanes(sines + width + index);
+        const Lanes farX = loadLanes(real + far) * cosine - loadLanes(imaginary + far) * sine;
+        const Lanes farY = loadLanes(real + far) * sine + loadLanes(imaginary + far) * cosine;
+        const Lanes nearX = loadLanes(real + near);
+        const Lanes nearY = loadLanes(imaginary + near);
+        storeLanes(real + far, nearX - farX);
+        storeLanes(imaginary + far, nearY - farY);
+        storeLanes(real + near, nearX + farX);
+        storeLanes(imaginary + near, nearY + farY);
       }
     }
   }

@@ -7,7 +7,7 @@ namespace deck {
 // Magnitude spectra of a stream through a Hann window. Spectrum `n` is centred on sample `n * hop`.
 class Spectrogram {
  public:
-  // `size` is a power of two, and `hop` is no greater.
+  // `size` is a power of two from 8, and `hop` is no greater.
   Spectrogram(int size, int hop);
 
   void feed(const std::vector<float>& samples);
@@ -17,6 +17,7 @@ class Spectrogram {
   const std::vector<float>& magnitudes() const { return magnitudes_; }
 
  private:
+  void transformFours();
   void transform();
   void measure();
 
