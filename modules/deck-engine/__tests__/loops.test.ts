@@ -6,6 +6,7 @@ import { sharpness } from '../lab/fidelity';
 import { finger } from '../lab/finger';
 import { positionAt, ruler } from '../lab/ruler';
 import { at, hear, playFrom } from '../lab/studio';
+import { createLiveDeck } from './support/live-deck';
 import { bass, CLICK, hiss, largestDifference, peak } from './support/sounds';
 
 const loop = (atMs = 0) => at(atMs, 'startLoop', 2000, 2500);
@@ -14,6 +15,16 @@ test('the fortieth pass of a loop is the file, to the frame, from its first beat
   const track = hiss();
   const heard = await hear(track, { durationMs: 20_000, calls: [...playFrom(2000), loop()] });
   expect(largestDifference(slice(heard, 19_500, 19_996), slice(track, 2000))).toBe(0);
+});
+
+test('setting a long loop never makes the music wait for its far end', async () => {
+  const track = hiss();
+  const { engine, advance } = await createLiveDeck(() => track);
+  await engine.load('track');
+  engine.play();
+  advance(400);
+  engine.startLoop(400, 8400);
+  expect(largestDifference(advance(200, { starved: true }), slice(track, 400))).toBe(0);
 });
 
 test('a loop that lies ahead is played into, and one far behind is jumped to', async () => {

@@ -7,6 +7,11 @@
 #include "../dsp/Tail.h"
 
 namespace deck {
+namespace {
+
+constexpr int kLoopEdgeFrames = kPageFrames / 4;
+
+}  // namespace
 
 void Tape::load(const Source& source) {
   source_ = source;
@@ -25,7 +30,13 @@ void Tape::stepToNext() {
 }
 
 void Tape::notePlace(double place) {
-  if (loop_ && place >= loop_->start) loop_->entered = true;
+  if (!loop_ || loop_->entered || place < loop_->start) return;
+  // From then on its end lies just behind the playhead, and play must not have to wait for that.
+  loop_->entered = has(loop_->end - kLoopEdgeFrames, loop_->end);
+}
+
+void Tape::wantLoopEdges() {
+  if (loop_) want(loop_->end - kLoopEdgeFrames, loop_->end + kLoopEdgeFrames);
 }
 
 double Tape::trackFrame(double place) const {

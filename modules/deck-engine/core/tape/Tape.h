@@ -42,6 +42,7 @@ class Tape {
   double confine(double place) const;
 
   void want(double from, double to);
+  void wantLoopEdges();
   bool has(double from, double to) const;
   void read(int64_t from, const Stereo& out) const;
 

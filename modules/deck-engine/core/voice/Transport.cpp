@@ -142,6 +142,7 @@ void Transport::wantPagesNow() {
 }
 
 void Transport::wantPagesSoon() {
+  tape_.wantLoopEdges();
   if (slipPlace_) tape_.want(*slipPlace_ - kPageFrames / 4, *slipPlace_ + 2 * kPageFrames);
   const double nearby = source().framesOf(kNearbyMs);
   double far = nearby + source().framesOf(kForesightMs * std::abs(speed_));
