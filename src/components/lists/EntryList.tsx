@@ -30,8 +30,9 @@ export function EntryList({
 }: EntryListProps): ReactElement {
   const byId = useLibrary((library) => library.byId);
 
-  function renderRow(entry: PlaylistEntry, handle: ReactNode, index: number): ReactNode {
-    const track = byId.get(entry.trackId);
+  function renderRow(index: number, handle: ReactNode): ReactNode {
+    const entry = entries[index];
+    const track = entry && byId.get(entry.trackId);
     if (!track) return null;
     const control = renderControl?.(entry, track) ?? (
       <IconButton

@@ -1,11 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { sizes } from '@/theme';
 
-import { ReorderableRow } from './ReorderableRow';
+import { ReorderableRow, type RowActions } from './ReorderableRow';
 import { useRowDrag } from './useRowDrag';
 
 interface ReorderableListProps<Item> {
@@ -14,7 +14,7 @@ interface ReorderableListProps<Item> {
   /** What a screen reader calls a row. */
   nameOf: (item: Item) => string;
   /** A row of `sizes.trackRow`, which puts the drag handle where it likes. */
-  renderRow: (item: Item, handle: ReactNode, index: number) => ReactNode;
+  renderRow: (index: number, handle: ReactNode) => ReactNode;
   /** Both must change `items` at once. */
   onMove: (id: string, toIndex: number) => void;
   onRemove: (id: string) => void;
@@ -55,15 +55,25 @@ export function ReorderableList<Item extends { id: string }>({
     scheduleOnRN(setTopIndex, Math.max(0, Math.floor(contentOffset.y / PITCH)));
   });
 
-  function moveInView(id: string, toIndex: number): void {
-    if (toIndex < 0 || toIndex >= rowCount) return;
-    onMove(id, toIndex);
-    const y = Math.min(
-      toIndex * PITCH,
-      Math.max(scrollY.get(), (toIndex + 1) * PITCH - viewHeight),
-    );
-    scroller.current?.scrollTo({ y, animated: false });
-  }
+  // These outlast a scroll, so that it draws only the rows that come into view.
+  const actions = useMemo<RowActions>(
+    () => ({
+      lift: setCarriedId,
+      drop(id, toIndex) {
+        setCarriedId(null);
+        if (toIndex !== null) onMove(id, toIndex);
+      },
+      step(id, toIndex) {
+        if (toIndex < 0 || toIndex >= rowCount) return;
+        onMove(id, toIndex);
+        const [lowest, highest] = [(toIndex + 1) * PITCH - viewHeight, toIndex * PITCH];
+        const y = Math.min(highest, Math.max(scrollY.get(), lowest));
+        scroller.current?.scrollTo({ y, animated: false });
+      },
+      remove: onRemove,
+    }),
+    [onMove, onRemove, rowCount, scrollY, scroller, viewHeight],
+  );
 
   const shownCount = Math.ceil(viewHeight / PITCH) + 1 + 2 * SPARE_ROWS;
   const first = Math.max(0, Math.min(topIndex - SPARE_ROWS, rowCount - shownCount));
@@ -88,21 +98,15 @@ export function ReorderableList<Item extends { id: string }>({
           item && (
             <ReorderableRow
               key={item.id}
+              id={item.id}
               name={nameOf(item)}
               index={index}
               rowCount={rowCount}
               fromIndex={fromIndex}
               drag={drag}
-              onLift={() => setCarriedId(item.id)}
-              onDrop={(toIndex) => {
-                setCarriedId(null);
-                if (toIndex !== null) onMove(item.id, toIndex);
-              }}
-              onStep={(toIndex) => moveInView(item.id, toIndex)}
-              onRemove={() => onRemove(item.id)}
-            >
-              {(handle) => renderRow(item, handle, index)}
-            </ReorderableRow>
+              actions={actions}
+              renderRow={renderRow}
+            />
           )
         );
       })}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -12,39 +12,43 @@ import { DragHandle } from './DragHandle';
 import { SwipeToRemove } from './SwipeToRemove';
 import type { RowDrag } from './useRowDrag';
 
+export interface RowActions {
+  lift: (id: string) => void;
+  /** With null the drag was called off, or ended where it began. */
+  drop: (id: string, toIndex: number | null) => void;
+  /** A move by keyboard or screen reader. */
+  step: (id: string, toIndex: number) => void;
+  remove: (id: string) => void;
+}
+
 interface ReorderableRowProps {
+  id: string;
   name: string;
   index: number;
   rowCount: number;
   /** Of the row being carried, or −1. */
   fromIndex: number;
   drag: RowDrag;
-  onLift: () => void;
-  /** With null the drag was called off, or ended where it began. */
-  onDrop: (toIndex: number | null) => void;
-  /** A move by keyboard or screen reader. */
-  onStep: (toIndex: number) => void;
-  onRemove: () => void;
-  children: (handle: ReactNode) => ReactNode;
+  actions: RowActions;
+  renderRow: (index: number, handle: ReactNode) => ReactNode;
 }
 
 const PITCH = sizes.trackRowPitch;
 const SLIDE = { duration: durationsMs.quick };
 
-export function ReorderableRow({
+export const ReorderableRow = memo(function ReorderableRow({
+  id,
   name,
   index,
   rowCount,
   fromIndex,
   drag: { scrollY, visibleTop, top, toIndex },
-  onLift,
-  onDrop,
-  onStep,
-  onRemove,
-  children,
+  actions: { lift, drop, step, remove },
+  renderRow,
 }: ReorderableRowProps): ReactElement {
   const isCarried = index === fromIndex;
   const liftedAt = useSharedValue(0);
+  const onRemove = (): void => remove(id);
 
   const carry = Gesture.Pan()
     // Sooner than the list would start to scroll.
@@ -53,14 +57,14 @@ export function ReorderableRow({
       liftedAt.set(index * PITCH - scrollY.get());
       visibleTop.set(liftedAt.get());
       scheduleOnRN(haptic, 'tick');
-      scheduleOnRN(onLift);
+      scheduleOnRN(lift, id);
     })
     .onUpdate(({ translationY }) => visibleTop.set(liftedAt.get() + translationY))
     .onEnd((_event, completed) => {
       // From the finger's last move, which `toIndex` follows only on the next frame.
       const landing = Math.round((scrollY.get() + visibleTop.get()) / PITCH);
       const within = Math.max(0, Math.min(landing, rowCount - 1));
-      scheduleOnRN(onDrop, completed && within !== index ? within : null);
+      scheduleOnRN(drop, id, completed && within !== index ? within : null);
     });
 
   // The place is a transform alone, so the new order and the end of the drag arrive as one change.
@@ -72,21 +76,22 @@ export function ReorderableRow({
   return (
     <Animated.View role="listitem" style={[styles.row, isCarried && styles.carried, place]}>
       <SwipeToRemove onRemove={onRemove}>
-        {children(
+        {renderRow(
+          index,
           <DragHandle
             gesture={carry}
             name={name}
             index={index}
             rowCount={rowCount}
             isCarried={isCarried}
-            onStep={onStep}
+            onStep={(to) => step(id, to)}
             onRemove={onRemove}
           />,
         )}
       </SwipeToRemove>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', top: 0, left: sizes.gutter, right: sizes.gutter },
