@@ -2,15 +2,16 @@ import { COLOR_KINDS, type ColorKind } from '@deck-engine/types';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
 import { EQ_RANGE_DB, FILTER_RANGE } from '@/domain/deck-state';
 import { signed } from '@/lib/signed';
 import { useControls } from '@/stores/app/controls';
 import { usePlayer } from '@/stores/app/player';
-import { space } from '@/theme';
+import { colors } from '@/theme';
 import { controlSizes } from '@/theme/controls';
 
 import { Knob } from './Knob';
+import { Pad } from './Pad';
 import { PanelRows, type TabProps } from './PanelRows';
 
 const BANDS = [
@@ -84,26 +85,34 @@ export function FxControls({ tall }: TabProps): ReactElement {
   const kinds = (
     <View role="radiogroup" aria-label="Color FX" style={styles.kinds}>
       {COLOR_KINDS.map((kind) => (
-        <Chip
+        <Pad
           key={kind}
           role="radio"
           label={COLOR_NAMES[kind]}
           active={kind === colorKind}
+          color={kind === colorKind ? colors.active : null}
+          feel="tick"
           onPress={() => setColor(kind, colorWet)}
-          style={styles.kind}
-        />
+        >
+          <Text
+            variant={tall ? 'label' : 'labelSmall'}
+            color={kind === colorKind ? colors.active : colors.textSoft}
+            numberOfLines={1}
+          >
+            {COLOR_NAMES[kind]}
+          </Text>
+        </Pad>
       ))}
     </View>
   );
 
   const rows = [
     { name: 'Knobs', content: knobs, weight: 1.7 },
-    { name: 'Color', content: kinds },
+    { name: 'Effect', content: kinds },
   ];
   return <PanelRows tall={tall} rows={rows} />;
 }
 
 const styles = StyleSheet.create({
-  kinds: { flex: 1, flexDirection: 'row', gap: space.xxs },
-  kind: { flexGrow: 1, flexShrink: 1 },
+  kinds: { flex: 1, flexDirection: 'row' },
 });

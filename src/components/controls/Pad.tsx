@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { colors, radii, space, tint } from '@/theme';
 
-interface PadProps extends Omit<TouchableProps, 'style'> {
+export interface PadProps extends Omit<TouchableProps, 'style'> {
   /** Lights it in this six-digit hex colour. */
   color?: string | null;
   faceStyle?: StyleProp<ViewStyle>;

@@ -59,8 +59,8 @@ export function PanelRows({ tall, rows }: PanelRowsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stack: { flex: 1, paddingHorizontal: space.sm - 1 },
-  airy: { paddingVertical: space.sm - 1 },
+  stack: { flex: 1, paddingBottom: space.xs - 1, paddingHorizontal: space.sm - 1 },
+  airy: { paddingTop: space.sm - 1, paddingBottom: space.sm - 1 },
   row: { flexDirection: 'row', minHeight: sizes.touch },
   only: { flex: 1, padding: space.xs - 1 },
   turn: { width: sizes.touch, alignItems: 'center', justifyContent: 'center' },

@@ -1,12 +1,11 @@
 import { SFX_IDS, type SfxId } from '@deck-engine/types';
 import type { ReactElement } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/components/ui/Icon';
 import { useControls } from '@/stores/app/controls';
 import { controlColors } from '@/theme/controls';
 
-import { Pad } from './Pad';
+import { IconPad } from './IconPad';
 import { PadGrid } from './PadGrid';
 import type { TabProps } from './PanelRows';
 
@@ -22,12 +21,13 @@ const FACES: Record<SfxId, { label: string; icon: IconName }> = {
 export function SfxPads({ tall }: TabProps): ReactElement {
   const fireSfx = useControls((state) => state.fireSfx);
   const pads = SFX_IDS.map((id) => (
-    <Pad key={id} label={FACES[id].label} onPressIn={() => fireSfx(id)}>
-      <Icon name={FACES[id].icon} color={controlColors.pad} />
-      <Text variant={tall ? 'label' : 'labelSmall'} numberOfLines={1}>
-        {FACES[id].label}
-      </Text>
-    </Pad>
+    <IconPad
+      key={id}
+      {...FACES[id]}
+      text={FACES[id].label}
+      iconColor={controlColors.pad}
+      onPressIn={() => fireSfx(id)}
+    />
   ));
   return <PadGrid tall={tall} pads={pads} />;
 }

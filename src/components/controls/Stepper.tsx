@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { Range } from '@/domain/deck-state';
 import { onStep } from '@/domain/knob';
-import { colors, space } from '@/theme';
+import { colors, sizes, space } from '@/theme';
+
+import { IconPad } from './IconPad';
 
 interface StepperProps {
   name: 'Tempo' | 'Key';
@@ -18,8 +19,6 @@ interface StepperProps {
   onLockedChange: (locked: boolean) => void;
   onReset: () => void;
 }
-
-const BUTTON = 38;
 
 /** A row's worth: the value, a step each way, Lock and Reset. */
 export function Stepper({
@@ -48,39 +47,32 @@ export function Stepper({
           {valueText}
         </Text>
       </View>
-      <IconButton
+      <IconPad
         icon="remove"
         label={`${name} down`}
-        size={BUTTON}
         feel="tick"
         disabled={value <= range.min}
         onPress={() => onChange(onStep(value - step, step))}
       />
-      <IconButton
+      <IconPad
         icon="add"
         label={`${name} up`}
-        size={BUTTON}
         feel="tick"
         disabled={value >= range.max}
         onPress={() => onChange(onStep(value + step, step))}
       />
-      <IconButton
+      <IconPad
         icon={locked ? 'lock-closed' : 'lock-open-outline'}
         label={`Lock ${noun}`}
-        size={BUTTON}
+        text="Lock"
         active={locked}
         onPress={() => onLockedChange(!locked)}
       />
-      <IconButton
-        icon="arrow-undo-outline"
-        label={`Reset ${noun}`}
-        size={BUTTON}
-        onPress={onReset}
-      />
+      <IconPad icon="arrow-undo-outline" label={`Reset ${noun}`} text="Reset" onPress={onReset} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, justifyContent: 'center', paddingLeft: space.xs },
+  words: { flex: 1, minWidth: sizes.touch, justifyContent: 'center', paddingLeft: space.xs },
 });

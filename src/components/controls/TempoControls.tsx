@@ -58,7 +58,7 @@ export function TempoControls({ tall }: TabProps): ReactElement {
   );
 
   const rows = [
-    { name: 'Tempo', content: slider },
+    { name: 'Slider', content: slider },
     { name: 'Fine', content: tempo },
     { name: 'Key', content: key },
   ];
