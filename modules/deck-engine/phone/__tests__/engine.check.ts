@@ -5,6 +5,7 @@ import { pitchHz } from '../../../../e2e/support/sound-measures';
 import { danceMusic } from '../../../../scripts/lib/synth-music';
 import { CONTRACT, CONTRACT_TRACK_MS } from '../../__tests__/support/contract';
 import { createOfflineDeck } from '../../node/offline-deck';
+import { SFX_IDS } from '../../src/types';
 import { openAudioFile } from '../../wasm/reader-node';
 import { onPhone, readFloats } from './support/on-phone';
 import { scratchFile } from './support/paths';
@@ -130,6 +131,15 @@ it('sounds a scratch from the UI thread while the JS thread is blocked', async (
     .slice(12_000);
   expect(pitchHz({ sampleRate: 48000, left, right: left }) / 880).toBeCloseTo(1, 1);
   expect(positionMs).toBeCloseTo(30_000 - 32 * 60, 0);
+});
+
+it.each(SFX_IDS)('wakes the device for the bundled %s', async (id) => {
+  const level = await onPhone(async ({ engine, listen }, id) => {
+    await engine.prepareSfx();
+    engine.fireSfx(id);
+    return listen(1500);
+  }, id);
+  expect(level).toBeGreaterThan(0.1);
 });
 
 it('keeps the order of more commands than the core holds at once', async () => {

@@ -21,7 +21,7 @@ export function make(...targets: string[]) {
 
 export default async function prepare() {
   rmSync(FILES, { recursive: true, force: true });
-  console.log('Prebuilding, and compiling the phone host. The first time takes several minutes.');
+  console.warn('Prebuilding, and compiling the phone host. The first time takes several minutes.');
   prebuild();
   make('plain', 'address', 'thread');
   await bundleApp();
