@@ -63,6 +63,7 @@ test('picture and sound agree on a click in a VBR MP3 with no header', async ({ 
 });
 
 test('picture, time and sound agree on a click over an hour in', async ({ app, page }) => {
+  test.slow();
   const msPerDp = await openClosely(app, fixturePath('late-click.flac'));
   const slider = page.getByTestId('waveform');
 

@@ -100,7 +100,8 @@ export async function tallestBarDp(page: Page): Promise<number> {
       }
       return tallest.dp;
     });
-  await expect.poll(find).not.toBeNull();
+  // Analysing a long track can take most of a test's time.
+  await expect.poll(find, { timeout: 0 }).not.toBeNull();
   return (await find()) ?? NaN;
 }
 

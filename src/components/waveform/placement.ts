@@ -1,5 +1,6 @@
-import { PixelRatio, Platform, type ViewStyle } from 'react-native';
+import { PixelRatio, type ViewStyle } from 'react-native';
 
+import { OWN_LAYER } from '@/components/ui/own-layer';
 import type { Viewport } from '@/domain/waveform-tiles';
 
 const PIXELS_PER_DP = PixelRatio.get();
@@ -16,11 +17,11 @@ export function xInView(positionMs: number, view: Viewport, width: number): numb
   return toPixel(width / 2 + (positionMs - view.centreMs) / view.msPerDp);
 }
 
-/** For what a transform moves every frame. A browser would otherwise paint it again each time. */
+/** For what is as tall as its strip and is moved along it by a transform. */
 export const MOVING: ViewStyle = {
   position: 'absolute',
   left: 0,
   top: 0,
   bottom: 0,
-  ...(Platform.OS === 'web' && { willChange: 'transform' }),
+  ...OWN_LAYER,
 };
