@@ -47,19 +47,20 @@ export const ReorderableRow = memo(function ReorderableRow({
   renderRow,
 }: ReorderableRowProps): ReactElement {
   const isCarried = index === fromIndex;
-  const liftedAt = useSharedValue(0);
+  /** From the finger to the row's top. A pan's own translation leaves out its first moves. */
+  const grip = useSharedValue(0);
   const onRemove = (): void => remove(id);
 
   const carry = Gesture.Pan()
     // Sooner than the list would start to scroll.
     .minDistance(1)
-    .onStart(() => {
-      liftedAt.set(index * PITCH - scrollY.get());
-      visibleTop.set(liftedAt.get());
+    .onBegin(({ absoluteY }) => grip.set(index * PITCH - scrollY.get() - absoluteY))
+    .onStart(({ absoluteY }) => {
+      visibleTop.set(grip.get() + absoluteY);
       scheduleOnRN(haptic, 'tick');
       scheduleOnRN(lift, id);
     })
-    .onUpdate(({ translationY }) => visibleTop.set(liftedAt.get() + translationY))
+    .onUpdate(({ absoluteY }) => visibleTop.set(grip.get() + absoluteY))
     .onEnd((_event, completed) => {
       // From the finger's last move, which `toIndex` follows only on the next frame.
       const landing = Math.round((scrollY.get() + visibleTop.get()) / PITCH);

@@ -22,11 +22,13 @@ const REMOVE_DISTANCE = 96;
 
 export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactElement {
   const offset = useSharedValue(0);
+  const landedAtX = useSharedValue(0);
 
   const swipe = Gesture.Pan()
     .activeOffsetX(-space.lg)
     .failOffsetY([-space.md, space.md])
-    .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+    .onBegin(({ absoluteX }) => landedAtX.set(absoluteX))
+    .onUpdate(({ absoluteX }) => offset.set(Math.min(0, absoluteX - landedAtX.get())))
     .onEnd((_event, completed) => {
       if (!completed || offset.get() > -REMOVE_DISTANCE) {
         return offset.set(withSpring(0, springs.sheet));

@@ -1,8 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import type Animated from 'react-native-reanimated';
 import {
   type AnimatedRef,
   type DerivedValue,
+  type FrameInfo,
   scrollTo,
   type SharedValue,
   useDerivedValue,
@@ -50,15 +51,21 @@ export function useRowDrag({
   );
   const toIndex = useDerivedValue(() => Math.round(top.get() / PITCH));
 
-  const edgeScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const intoTop = Math.min(0, visibleTop.get() - EDGE);
-    const intoBottom = Math.max(0, visibleTop.get() + PITCH + EDGE - viewHeight);
-    const frameMs = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS);
-    const step = (intoTop + intoBottom) * SCROLL_PER_MS_PER_DP * frameMs;
-    if (step === 0) return;
-    scrollY.set(Math.max(0, Math.min(scrollY.get() + step, rowCount * PITCH - viewHeight)));
-    scrollTo(scroller, 0, scrollY.get(), false);
-  }, false);
+  // A new callback would lose a frame's time, and the list renders for each row that it passes.
+  const onFrame = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const intoTop = Math.min(0, visibleTop.get() - EDGE);
+      const intoBottom = Math.max(0, visibleTop.get() + PITCH + EDGE - viewHeight);
+      const frameMs = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS);
+      const step = (intoTop + intoBottom) * SCROLL_PER_MS_PER_DP * frameMs;
+      if (step === 0) return;
+      scrollY.set(Math.max(0, Math.min(scrollY.get() + step, rowCount * PITCH - viewHeight)));
+      scrollTo(scroller, 0, scrollY.get(), false);
+    },
+    [rowCount, scroller, scrollY, viewHeight, visibleTop],
+  );
+  const edgeScroll = useFrameCallback(onFrame, false);
   useEffect(() => edgeScroll.setActive(isCarrying), [edgeScroll, isCarrying]);
 
   return useMemo(
