@@ -2,34 +2,61 @@ import type { TouchData } from 'react-native-gesture-handler';
 
 import type { Touch } from '@/domain/touch';
 
-/** The event being handled, and its points until a surface takes them. */
-let pending: { pointerId: number; points: PointerEvent[] } | null = null;
-const pointersOnSurfaces = new Set<number>();
-let repeating = false;
+/** A gaming mouse reports every millisecond, which is more than is worth handling one by one. */
+const CLOSEST_EARLY_MOVES_MS = 3;
 
-function record(event: PointerEvent): void {
-  if (repeating) return;
-  const merged = event.type === 'pointermove' ? event.getCoalescedEvents() : [];
-  pending = { pointerId: event.pointerId, points: merged.length > 0 ? merged : [event] };
+/** The event being handled, and its new points until a surface takes them. */
+let pending: { pointerId: number; points: PointerEvent[] } | null = null;
+/** For each pointer that is down on a surface, the last point that the surface took. */
+const lastTaken = new Map<number, PointerEvent>();
+let relaying = false;
+
+function isNew(point: PointerEvent, last: PointerEvent | undefined): boolean {
+  if (!last) return true;
+  if (point.timeStamp !== last.timeStamp) return point.timeStamp > last.timeStamp;
+  return point.clientX !== last.clientX || point.clientY !== last.clientY;
 }
 
-/** Gesture-handler reports no move for the event that crosses a view's edge, so it gets it twice. */
-function repeatUnreported(event: PointerEvent): void {
-  if (repeating || !pending || !pointersOnSurfaces.has(event.pointerId)) return;
-  repeating = true;
-  event.target?.dispatchEvent(new PointerEvent(event.type, event));
-  repeating = false;
+function recordPress(event: PointerEvent): void {
+  pending = { pointerId: event.pointerId, points: [event] };
+}
+
+function recordMove(event: PointerEvent): void {
+  if (relaying) return;
+  const merged = event.getCoalescedEvents();
+  const last = lastTaken.get(event.pointerId);
+  const points = (merged.length > 0 ? merged : [event]).filter((point) => isNew(point, last));
+  pending = points.length > 0 ? { pointerId: event.pointerId, points } : null;
+}
+
+/** Has gesture-handler report the pending points, by giving it a move of our own. */
+function relay(event: PointerEvent): void {
+  if (relaying || !pending || !lastTaken.has(event.pointerId)) return;
+  relaying = true;
+  event.target?.dispatchEvent(new PointerEvent('pointermove', event));
+  relaying = false;
+}
+
+/** `pointermove` waits for the next frame. Where a browser tells sooner, sound need not wait. */
+function relayEarly(event: Event): void {
+  if (!(event instanceof PointerEvent)) return;
+  const last = lastTaken.get(event.pointerId);
+  if (!last || event.timeStamp - last.timeStamp < CLOSEST_EARLY_MOVES_MS) return;
+  recordMove(event);
+  relay(event);
 }
 
 function forget(event: PointerEvent): void {
-  pointersOnSurfaces.delete(event.pointerId);
+  lastTaken.delete(event.pointerId);
 }
 
 // Capturing listeners run before gesture-handler's, and bubbling ones after.
-for (const type of ['pointerdown', 'pointermove', 'pointerup'] as const) {
-  window.addEventListener(type, record, { capture: true });
-}
-window.addEventListener('pointermove', repeatUnreported);
+window.addEventListener('pointerdown', recordPress, { capture: true });
+window.addEventListener('pointerup', recordPress, { capture: true });
+window.addEventListener('pointermove', recordMove, { capture: true });
+window.addEventListener('pointerrawupdate', relayEarly);
+// Gesture-handler reports no move for the event that crosses a view's edge.
+window.addEventListener('pointermove', relay);
 window.addEventListener('pointerup', forget);
 window.addEventListener('pointercancel', forget);
 
@@ -38,11 +65,13 @@ export function touchPath({ id, x, y, absoluteX, absoluteY }: TouchData): Touch[
   if (!pending) return [];
   const { pointerId, points } = pending;
   pending = null;
-  pointersOnSurfaces.add(pointerId);
-  return points.map((point) => ({
-    id,
-    x: x + point.clientX - absoluteX,
-    y: y + point.clientY - absoluteY,
-    stampMs: point.timeStamp,
-  }));
+  return points.map((point) => {
+    lastTaken.set(pointerId, point);
+    return {
+      id,
+      x: x + point.clientX - absoluteX,
+      y: y + point.clientY - absoluteY,
+      stampMs: point.timeStamp,
+    };
+  });
 }
