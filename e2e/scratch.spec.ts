@@ -136,9 +136,26 @@ test('other controls work under a second finger, and never cut', async ({ app, p
   await app.fingers.up(1);
   await expect(app.button('Shuffle')).toHaveAttribute('aria-pressed', 'true');
 
+  // A cue brings its sound back under the finger, which carries on from there.
+  const elapsed = page.getByTestId('elapsed-time');
+  await app.fingers.tap(app.button(/^Cue 1/), 1);
+  await expect(app.button(/^Cue 1, 0:/)).toBeVisible();
+  const cued = (await elapsed.textContent())!;
+  await stroke(app, at(80));
+  await expect(elapsed).not.toHaveText(cued);
+  await app.fingers.tap(app.button(/^Cue 1/), 1);
+  await expect(elapsed).toHaveText(cued);
+
+  await app.fingers.tap(page.getByRole('tab', { name: 'Tempo' }), 1);
+  const tempo = page.getByRole('slider', { name: 'Tempo' });
+  await app.fingers.down(await pointIn(tempo, 0.4), 1);
+  await app.fingers.move(await pointIn(tempo, 0.8), { finger: 1, steps: 4 });
+  await app.fingers.up(1);
+  await expect(tempo).not.toHaveAttribute('aria-valuenow', '0');
+
   await app.fingers.tap(page.getByTestId('play-pause'), 1);
   await expect(page.getByTestId('play-pause')).toHaveAccessibleName('Play');
-  expectTravel(await stroke(app, at(0)), -80 * msPerDp);
+  expectTravel(await stroke(app, at(0)), 80 * msPerDp);
   await app.fingers.up();
   expect(rms(await record(page, 0.3))).toBe(0);
 });

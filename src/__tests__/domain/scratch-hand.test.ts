@@ -13,7 +13,7 @@ const STRIP: ScratchGeometry = { kind: 'strip', msPerDp: 5 };
 const RECORD: ScratchGeometry = { kind: 'record', radiusDp: 160 };
 
 const touch = (id: number, x: number, y = 40) => ({ id, x, y, stampMs: 0 });
-const holding = landFinger(EMPTY_HAND, touch(0, 200));
+const holding = landFinger(EMPTY_HAND, touch(0, 200), STRIP);
 
 describe('a hand on a scratch surface', () => {
   it('moves the audio from the first pixel, forwards as the waveform is pulled left', () => {
@@ -32,6 +32,14 @@ describe('a hand on a scratch surface', () => {
     expect(zoomed.offsetMs - moved.offsetMs).toBe(20);
   });
 
+  it('makes no jump when the record changes size under the finger', () => {
+    const smaller: ScratchGeometry = { kind: 'record', radiusDp: 120 };
+    const held = landFinger(EMPTY_HAND, touch(0, 260, 160), RECORD);
+    const resized = moveFinger(held, touch(0, 220, 120), smaller, 1);
+    expect(resized.offsetMs).toBe(0);
+    expect(moveFinger(resized, touch(0, 120, 220), smaller, 1).offsetMs).toBeCloseTo(450);
+  });
+
   it.each([STRIP, RECORD])('is back at the same sound at the same spot of a $kind', (geometry) => {
     const points = fc.array(
       fc.tuple(fc.integer({ min: 0, max: 320 }), fc.integer({ min: 0, max: 110 })),
@@ -41,7 +49,7 @@ describe('a hand on a scratch surface', () => {
       fc.property(points, (path) => {
         const hand = [...path, [200, 40] as const].reduce(
           (moved, [x, y]) => moveFinger(moved, touch(0, x, y), geometry, 1.5),
-          holding,
+          landFinger(EMPTY_HAND, touch(0, 200), geometry),
         );
         expect(hand.offsetMs).toBeCloseTo(0, 6);
       }),
@@ -50,14 +58,14 @@ describe('a hand on a scratch surface', () => {
   });
 
   it('cuts with a second finger, whose movement leaves the record alone', () => {
-    const cutting = landFinger(holding, touch(1, 20));
+    const cutting = landFinger(holding, touch(1, 20), STRIP);
     expect(cutting.cutterIds).toEqual([1]);
     expect(moveFinger(cutting, touch(1, 90), STRIP, 1)).toBe(cutting);
     expect(liftFinger(cutting, 1)).toEqual(holding);
   });
 
   it('never hands the record to the cutting finger', () => {
-    const left = liftFinger(landFinger(holding, touch(1, 20)), 0);
+    const left = liftFinger(landFinger(holding, touch(1, 20), STRIP), 0);
     expect(moveFinger(left, touch(1, 90), STRIP, 1)).toMatchObject({
       holder: null,
       cutterIds: [1],
@@ -66,9 +74,9 @@ describe('a hand on a scratch surface', () => {
 
   it('lets a new finger take the record afresh while another still cuts', () => {
     const moved = moveFinger(holding, touch(0, 100), STRIP, 1);
-    const left = liftFinger(landFinger(moved, touch(1, 20)), 0);
-    expect(landFinger(left, touch(0, 300))).toEqual({
-      holder: touch(0, 300),
+    const left = liftFinger(landFinger(moved, touch(1, 20), STRIP), 0);
+    expect(landFinger(left, touch(0, 300), STRIP)).toEqual({
+      holder: { ...touch(0, 300), geometry: STRIP },
       offsetMs: 0,
       cutterIds: [1],
     });

@@ -30,7 +30,7 @@ export function useScratchTouch(
 ): ScratchTouch {
   const surfaceId = useId();
   const hand = useSharedValue(EMPTY_HAND);
-  const holder = useDerivedValue(() => hand.get().holder);
+  const holder = useDerivedValue<Touch | null>(() => hand.get().holder);
 
   const handlers = useMemo((): TouchHandlers => {
     const become = (next: Hand, stampMs: number): void => {
@@ -52,7 +52,7 @@ export function useScratchTouch(
     return {
       onDown: (touch) => {
         'worklet';
-        become(landFinger(hand.get(), touch), touch.stampMs);
+        become(landFinger(hand.get(), touch, geometry), touch.stampMs);
       },
       onMove: (touch) => {
         'worklet';
