@@ -1,5 +1,6 @@
 #include "PcmReader.h"
 
+#include <bit>
 #include <cstring>
 
 #include "StereoMix.h"
@@ -49,6 +50,21 @@ float pcmSample(const uint8_t* stored, const PcmLayout& layout) {
   }
 }
 
+// Most WAV files are this, and the general path would take longer than analysing them does.
+bool isCdFormat(const PcmLayout& layout) {
+  return layout.channels == 2 && layout.sampleBytes == 2 && !layout.bigEndian;
+}
+
+void splitCdFrames(const uint8_t* stored, int frames, float* left, float* right) {
+  static_assert(std::endian::native == std::endian::little);
+  for (int frame = 0; frame < frames; ++frame) {
+    int32_t pair;
+    std::memcpy(&pair, stored + frame * sizeof pair, sizeof pair);
+    left[frame] = static_cast<int16_t>(pair) / 32768.0f;
+    right[frame] = static_cast<float>(pair >> 16) / 32768.0f;
+  }
+}
+
 bool hasSensibleSampleSize(const PcmLayout& layout) {
   const int bytes = layout.sampleBytes;
   if (layout.encoding == PcmEncoding::kFloat) return bytes == 4 || bytes == 8;
@@ -69,6 +85,7 @@ void PcmReader::decode(int64_t firstFrame, int count, float* left, float* right)
   const int64_t offset = layout_.dataOffset + firstFrame * frameBytes();
   const int given =
       static_cast<int>(source_.read(offset, stored_.data(), stored_.size()) / frameBytes());
+  if (isCdFormat(layout_)) return splitCdFrames(stored_.data(), given, left, right);
   interleaved_.resize(static_cast<size_t>(given) * layout_.channels);
   for (size_t i = 0; i < interleaved_.size(); ++i) {
     interleaved_[i] = pcmSample(&stored_[i * layout_.sampleBytes], layout_);

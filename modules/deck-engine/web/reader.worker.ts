@@ -73,7 +73,8 @@ async function answer({ call, name, args }: ToReader): Promise<FromReader> {
   const calls = await ready.catch(() => null);
   if (!calls) return { kind: 'error', call, code: 'unavailable' };
   try {
-    return { kind: 'result', call, value: await Reflect.apply(calls[name], calls, args) };
+    const run = calls[name].bind(calls) as (...given: unknown[]) => Promise<unknown>;
+    return { kind: 'result', call, value: await run(...args) };
   } catch (error) {
     return { kind: 'error', call, code: codeOf(error) };
   }
