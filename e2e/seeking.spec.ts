@@ -193,7 +193,7 @@ test('the picture is never blank through a fling, jumps and pinches, and the zoo
     await tapOverview(app, 0.5);
     await record(page, 0.3);
   });
-  expect(Math.min(...frames.map(({ covered }) => covered))).toBeGreaterThan(0.99);
+  expect(Math.min(...frames.map(({ covered }) => covered))).toBeGreaterThan(0.997);
   expect(Math.max(...frames.map(({ covered }) => covered))).toBeLessThan(1.01);
 
   await expect
@@ -204,6 +204,16 @@ test('the picture is never blank through a fling, jumps and pinches, and the zoo
   await page.getByTestId('waveform').press('Home');
   await dragWaveform(app, -0.8 * (await waveformWidth(page)));
   expect(await playedFromSec(app)).toBeCloseTo(3.2, 1);
+});
+
+test('a seek made during a glide is not lost to it', async ({ app, page }) => {
+  await openRising(app);
+  await pauseAtStart(app);
+  await flingWaveform(page, 'later');
+  await expect.poll(() => elapsedSec(page)).toBeGreaterThan(4);
+  await page.keyboard.press('Home');
+  await expect(page.getByTestId('elapsed-time')).toHaveText('0:00');
+  expect(await playedFromSec(app)).toBeCloseTo(0, 1);
 });
 
 test('a slow release near a beat lands on it', async ({ app, page }) => {

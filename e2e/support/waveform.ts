@@ -67,7 +67,7 @@ export async function soundOfPlay(app: App, ms: number) {
     },
     ms / 1000,
   );
-  const [startMs] = onsetsMs(heard, AUDIBLE);
+  const [startMs = NaN] = onsetsMs(heard, AUDIBLE);
   return slice(heard, startMs, startMs + ms);
 }
 
@@ -88,9 +88,8 @@ export async function tallestBarDp(page: Page): Promise<number> {
     page.getByTestId('waveform').evaluate((view) => {
       const box = view.getBoundingClientRect();
       let tallest = { half: 2, dp: null as number | null };
-      for (const tile of view.querySelectorAll('[data-testid=waveform-tile]')) {
-        const { left, width } = tile.getBoundingClientRect();
-        const stretch = width / (tile as HTMLElement).offsetWidth;
+      for (const tile of view.querySelectorAll<SVGSVGElement>('[data-testid=waveform-tile] svg')) {
+        const { a: stretch, e: left } = tile.getScreenCTM() ?? new DOMMatrix();
         const highs = tile.querySelector('path:last-child')?.getAttribute('d') ?? '';
         for (const [, x, half] of highs.matchAll(/M([\d.]+) -[\d.]+V([\d.]+)/g)) {
           const at = left + Number(x) * stretch;
@@ -118,8 +117,9 @@ export async function framesDuring(page: Page, action: () => Promise<void>): Pro
     const look = (): void => {
       const box = view.getBoundingClientRect();
       let covered = 0;
-      for (const tile of view.querySelectorAll('[data-testid=waveform-tile]')) {
-        const { left, right } = tile.getBoundingClientRect();
+      for (const tile of view.querySelectorAll<SVGSVGElement>('[data-testid=waveform-tile] svg')) {
+        const { a: stretch, e: left } = tile.getScreenCTM() ?? new DOMMatrix();
+        const right = left + stretch * tile.viewBox.baseVal.width;
         covered += Math.max(0, Math.min(right, box.right) - Math.max(left, box.left)) / box.width;
       }
       const time = document.querySelector('[data-testid=elapsed-time]')?.textContent ?? '';

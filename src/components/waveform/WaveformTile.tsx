@@ -44,7 +44,7 @@ export const WaveformTile = memo(function WaveformTile({
   const lines = (xs: number[]): string =>
     xs.map((x) => `M${x.toFixed(2)} ${top + headroom}v${height}`).join('');
   return (
-    <Animated.View testID="waveform-tile" style={[styles.tile, placement]}>
+    <Animated.View testID="waveform-tile" style={[styles.tile, { height }, placement]}>
       <Svg width={TILE_DP} height={height} viewBox={`0 ${top} ${TILE_DP} ${height}`}>
         <Path d={lines(tile.beatsX)} stroke={waveformColors.beat} />
         <Path d={lines(tile.barsX)} stroke={waveformColors.bar} />

@@ -1,8 +1,7 @@
+import type { LoopSpan } from '@/domain/loops';
 import type { CuePoint } from '@/domain/models';
 
-export interface LoopRegion {
-  startMs: number;
-  endMs: number;
+export interface LoopRegion extends LoopSpan {
   /** Its length, if it was set in beats. */
   beats?: number | null;
 }

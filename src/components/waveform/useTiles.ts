@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import {
+  startMapper,
+  stopMapper,
   useAnimatedReaction,
-  useDerivedValue,
   useSharedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
@@ -53,14 +54,17 @@ export function useTiles(source: TileSource, { spanMs, settledMs }: Zoom, width:
   const row = drawn?.row ?? null;
   useEffect(() => scheduleOnUI(() => shownRow.set(row)), [row, shownRow]);
 
-  // Its field is written in place, so that remembering a viewport does not count as a change.
-  const memory = useSharedValue<{ shown: Viewport | null }>({ shown: null });
-  const viewport = useDerivedValue(() => {
-    const wanted = { centreMs: playhead.positionMs.get(), msPerDp: spanMs.get() / width };
-    const shown = viewportToShow(wanted, memory.get().shown ?? wanted, shownRow.get(), width);
-    memory.get().shown = shown;
-    return shown;
-  });
+  // A derived value cannot read its own last value, so this is the mapper that one is made of.
+  const viewport = useSharedValue<Viewport>({ centreMs: 0, msPerDp: settledMs / width });
+  useEffect(() => {
+    const follow = (): void => {
+      'worklet';
+      const wanted = { centreMs: playhead.positionMs.get(), msPerDp: spanMs.get() / width };
+      viewport.set(viewportToShow(wanted, viewport.get(), shownRow.get(), width));
+    };
+    const mapper = startMapper(follow, [playhead.positionMs, spanMs, shownRow], [viewport]);
+    return () => stopMapper(mapper);
+  }, [viewport, spanMs, shownRow, width]);
 
   return { tiles: drawn?.tiles ?? [], shownRow, viewport };
 }
