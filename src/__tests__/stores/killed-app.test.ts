@@ -132,6 +132,7 @@ test.each([1, 2, 3])(
     const app = await launch(disk, random);
     await analyseAll(app);
     await expectWhole(app);
+    expect(await disk.files.list('attempts')).toEqual([]);
     expect(Math.min(...Object.values(killsDuring))).toBeGreaterThan(10);
     expect(app.library.getState().tracks.map((track) => track.analysisState)).not.toContain(
       'pending',
