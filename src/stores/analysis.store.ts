@@ -20,6 +20,8 @@ export interface AnalysisState {
   load: () => Promise<void>;
   /** The loaded track and the next, which go ahead of the rest. */
   prioritise: (trackIds: readonly string[]) => void;
+  /** While held, only wanted tracks are started, so that an import has the decoder to itself. */
+  holdBackground: (held: boolean) => void;
   /** Gives the listener a track's waveform, and again as it grows. A watched track goes first. */
   watchWaveform: (trackId: string, listener: WaveformListener) => Unsubscribe;
 }
@@ -64,6 +66,7 @@ export function createAnalysisStore(deps: AnalysisDeps): AnalysisStore {
   let priorityIds: readonly string[] = [];
   let job: Job | null = null;
   let started = false;
+  let isHeld = false;
 
   const trackOf = (id: string): Track | undefined => library.getState().byId.get(id);
   const wantedIds = (): string[] => [
@@ -136,7 +139,7 @@ export function createAnalysisStore(deps: AnalysisDeps): AnalysisStore {
       if (wanted && wanted.id !== job.trackId) job.controller.abort();
       return;
     }
-    const track = wanted ?? nextInLibrary();
+    const track = wanted ?? (isHeld ? undefined : nextInLibrary());
     if (track) {
       const controller = new AbortController();
       const ended = analyse(track, controller.signal).then(() => {
@@ -200,6 +203,11 @@ export function createAnalysisStore(deps: AnalysisDeps): AnalysisStore {
       });
       started = true;
       wantedChanged();
+    },
+
+    holdBackground(held) {
+      isHeld = held;
+      schedule();
     },
 
     prioritise(trackIds) {

@@ -209,3 +209,19 @@ describe('the waveform on the Deck', () => {
     expect(app.track('a').analysisState).toBe('done');
   });
 });
+
+it('leaves the decoder to an import, but for the track on the Deck', async () => {
+  const app = await startApp([]);
+  app.holdBackground(true);
+  for (const track of pending('a', 'b')) {
+    await app.library.getState().addTrack(track, { fingerprint: 0, lyrics: null });
+  }
+  await app.idle();
+  app.prioritise(['b']);
+  (await app.nextRun()).finish();
+  await app.idle();
+  expect([app.track('a').analysisState, app.track('b').analysisState]).toEqual(['pending', 'done']);
+
+  app.holdBackground(false);
+  expect((await app.nextRun()).id).toBe('a');
+});

@@ -3,6 +3,7 @@ import { createAnalyzer } from '@/services/analyzer.service';
 import { files } from '@/services/files.service';
 import { createWaveformCache } from '@/services/waveform-cache.service';
 import { createAnalysisStore } from '../analysis.store';
+import { importStore } from './import';
 import { libraryStore } from './library';
 import { noticesStore } from './notices';
 
@@ -12,4 +13,8 @@ export const analysisStore = createAnalysisStore({
   cache: createWaveformCache(files),
   files,
   reportError: noticesStore.getState().fail,
+});
+
+importStore.subscribe(({ phase }, before) => {
+  if (phase !== before.phase) analysisStore.getState().holdBackground(phase === 'importing');
 });
