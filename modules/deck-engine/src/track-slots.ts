@@ -4,7 +4,7 @@ import { AT_REST, type PositionFeed } from './position-feed';
 import { COMMAND, REPORT, reportSourceId, trackArguments, type Source } from './protocol';
 import type { DeckEngine, NextTrack, TrackSound } from './types';
 
-const NEUTRAL: TrackSound = {
+export const NEUTRAL: TrackSound = {
   rate: 1,
   pitchSemitones: 0,
   eqLowDb: 0,

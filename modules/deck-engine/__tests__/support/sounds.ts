@@ -3,14 +3,7 @@ import { synthesise } from '../../../../scripts/lib/synth-music';
 import type { Sound } from '../../../../scripts/lib/wav-file';
 import { OUTPUT_RATE } from '../../lab/studio';
 
-export const NEUTRAL = {
-  rate: 1,
-  pitchSemitones: 0,
-  eqLowDb: 0,
-  eqMidDb: 0,
-  eqHighDb: 0,
-  filter: 0,
-};
+export { NEUTRAL } from '../../src/track-slots';
 
 /** A `sharpness` above this, on `bass`, is a click. */
 export const CLICK = 0.01;
