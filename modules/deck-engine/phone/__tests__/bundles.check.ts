@@ -10,7 +10,7 @@ import { findSourceFaults } from './support/source-faults';
 
 const EXPORT = join(WORK, 'export');
 const BROWSER_ONLY =
-  /\.web\.tsx?$|deck-engine\/(web|wasm|node)\/|node_modules\/(mediabunny|react-native-web|react-dom|signalsmith-stretch-headers)\//;
+  /^\/(app|src|modules)\/.*\.web\.tsx?$|deck-engine\/(web|wasm|node)\/|node_modules\/(mediabunny|react-native-web|react-dom|signalsmith-stretch-headers)\//;
 
 const bundlesOf = (os: string) => filesUnder(join(EXPORT, '_expo/static/js', os), /\.js$/);
 const sourcesOf = (os: string): string[] =>
