@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -23,6 +23,8 @@ interface ReorderableListProps<Item> {
 const PITCH = sizes.trackRowPitch;
 /** Rows kept ready beyond each edge, for a fling to land on. */
 const SPARE_ROWS = 4;
+/** Until it is measured, the list is taken to fill the screen under a header of this height. */
+const HEADER_HEIGHT = 2 * PITCH;
 
 /**
  * Rows that are dragged by a handle to reorder and swiped to remove. Only those near the screen
@@ -39,7 +41,9 @@ export function ReorderableList<Item extends { id: string }>({
 }: ReorderableListProps<Item>): ReactElement {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const screen = useWindowDimensions();
-  const [viewHeight, setViewHeight] = useState(screen.height);
+  const [viewHeight, setViewHeight] = useState(screen.height - HEADER_HEIGHT);
+  // The rows on screen are drawn first, and the spare ones once those have shown.
+  const spareRows = useDeferredValue(SPARE_ROWS, 0);
   const [topIndex, setTopIndex] = useState(0);
   const [carriedId, setCarriedId] = useState<string | null>(null);
 
@@ -75,8 +79,8 @@ export function ReorderableList<Item extends { id: string }>({
     [onMove, onRemove, rowCount, scrollY, scroller, viewHeight],
   );
 
-  const shownCount = Math.ceil(viewHeight / PITCH) + 1 + 2 * SPARE_ROWS;
-  const first = Math.max(0, Math.min(topIndex - SPARE_ROWS, rowCount - shownCount));
+  const shownCount = Math.ceil(viewHeight / PITCH) + 2 * spareRows;
+  const first = Math.max(0, Math.min(topIndex - spareRows, rowCount - shownCount));
   const shown = Array.from({ length: shownCount }, (_, offset) => first + offset);
   if (fromIndex >= 0 && fromIndex < first) shown.unshift(fromIndex);
   if (fromIndex >= first + shownCount) shown.push(fromIndex);
