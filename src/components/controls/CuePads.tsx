@@ -60,7 +60,7 @@ function CuePad({ slot, tall }: TabProps & { slot: number }): ReactElement {
         </Text>
       ) : (
         <Text variant={tall ? 'body' : 'caption'} color={colors.textMuted} numberOfLines={1}>
-          Tap to set
+          {tall ? 'Tap to set' : 'Set'}
         </Text>
       )}
     </Pad>

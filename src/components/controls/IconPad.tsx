@@ -11,6 +11,7 @@ interface IconPadProps extends PadProps {
   iconColor?: string;
   /** Under the icon. */
   text?: string;
+  iconSize?: number;
 }
 
 /** An `active` one turns cyan. */
@@ -18,12 +19,13 @@ export function IconPad({
   icon,
   iconColor = colors.text,
   text,
+  iconSize = iconSizes.md,
   ...pad
 }: IconPadProps): ReactElement {
   const lit = pad.active ? colors.active : null;
   return (
     <Pad {...pad} color={lit}>
-      <Icon name={icon} size={iconSizes.md} color={lit ?? iconColor} />
+      <Icon name={icon} size={iconSize} color={lit ?? iconColor} />
       {text && (
         <Text variant="labelSmall" color={lit ?? colors.text} numberOfLines={1}>
           {text}

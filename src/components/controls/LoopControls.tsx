@@ -32,7 +32,13 @@ function LoopPad({ text, caption, ...pad }: LoopPadProps): ReactElement {
   );
 }
 
-const timeOr = (ms: number | undefined): string => (ms === undefined ? '–' : formatTimeTenths(ms));
+/** One end of the loop. Its name carries the time that it shows. */
+function endFace(text: 'In' | 'Out', ms: number | undefined): LoopPadProps {
+  const label = `Loop ${text.toLowerCase()}`;
+  if (ms === undefined) return { label, text, caption: '–' };
+  const caption = formatTimeTenths(ms);
+  return { label: `${label}, ${caption}`, text, caption };
+}
 
 /** The pads act as the finger lands, since that is the moment the player is timing. */
 export function LoopControls({ tall }: TabProps): ReactElement {
@@ -57,16 +63,12 @@ export function LoopControls({ tall }: TabProps): ReactElement {
   const manual = (
     <>
       <LoopPad
-        label="Loop in"
-        text="In"
-        caption={timeOr(loopInMs ?? savedLoop?.startMs)}
+        {...endFace('In', loopInMs ?? savedLoop?.startMs)}
         active={waiting}
         onPressIn={() => controls.loopIn(playhead.positionMs.get())}
       />
       <LoopPad
-        label="Loop out"
-        text="Out"
-        caption={timeOr(waiting ? undefined : savedLoop?.endMs)}
+        {...endFace('Out', waiting ? undefined : savedLoop?.endMs)}
         disabled={!waiting}
         onPressIn={() => controls.loopOut(playhead.positionMs.get())}
       />

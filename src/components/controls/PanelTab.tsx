@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     width: controlSizes.dot,
     height: controlSizes.dot,
     top: -space.xxs,
-    right: -space.sm,
+    right: -controlSizes.dot,
   },
   marker: { ...lit, ...controlSizes.tabMarker, bottom: -1, boxShadow: shadows.active },
 });

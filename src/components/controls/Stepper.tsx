@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import type { Range } from '@/domain/deck-state';
 import { onStep } from '@/domain/knob';
-import { colors, sizes, space } from '@/theme';
+import { iconSizes } from '@/theme';
 
 import { IconPad } from './IconPad';
+import { ValueLabel } from './ValueLabel';
 
 interface StepperProps {
   name: 'Tempo' | 'Key';
@@ -35,18 +34,7 @@ export function Stepper({
   const noun = name.toLowerCase();
   return (
     <>
-      <View style={styles.words}>
-        <Text variant="labelSmall" color={colors.textMuted} numberOfLines={1}>
-          {name}
-        </Text>
-        <Text
-          variant="numberSmall"
-          color={value === 0 ? colors.text : colors.active}
-          numberOfLines={1}
-        >
-          {valueText}
-        </Text>
-      </View>
+      <ValueLabel name={name} text={valueText} changed={value !== 0} />
       <IconPad
         icon="remove"
         label={`${name} down`}
@@ -65,14 +53,17 @@ export function Stepper({
         icon={locked ? 'lock-closed' : 'lock-open-outline'}
         label={`Lock ${noun}`}
         text="Lock"
+        iconSize={iconSizes.sm}
         active={locked}
         onPress={() => onLockedChange(!locked)}
       />
-      <IconPad icon="arrow-undo-outline" label={`Reset ${noun}`} text="Reset" onPress={onReset} />
+      <IconPad
+        icon="arrow-undo-outline"
+        label={`Reset ${noun}`}
+        text="Reset"
+        iconSize={iconSizes.sm}
+        onPress={onReset}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  words: { flex: 1, minWidth: sizes.touch, justifyContent: 'center', paddingLeft: space.xs },
-});

@@ -8,6 +8,7 @@ import { usePlayer } from '@/stores/app/player';
 
 import { PanelRows, type TabProps } from './PanelRows';
 import { Stepper } from './Stepper';
+import { ValueLabel } from './ValueLabel';
 
 /** The slider moves by whole percents, and the buttons reach everything in between. */
 const FINE_STEP_PCT = 0.1;
@@ -19,16 +20,19 @@ export function TempoControls({ tall }: TabProps): ReactElement {
   const setTempo = (tempoPct: number): void => change({ tempoPct });
 
   const slider = (
-    <Slider
-      label="Tempo"
-      value={deck.tempoPct}
-      {...TEMPO_RANGE_PCT}
-      step={1}
-      neutral={0}
-      valueText={tempoText}
-      onChange={setTempo}
-      style={styles.slider}
-    />
+    <>
+      {!tall && <ValueLabel name="Tempo" text={tempoText} changed={deck.tempoPct !== 0} />}
+      <Slider
+        label="Tempo"
+        value={deck.tempoPct}
+        {...TEMPO_RANGE_PCT}
+        step={1}
+        neutral={0}
+        valueText={tempoText}
+        onChange={setTempo}
+        style={styles.slider}
+      />
+    </>
   );
   const tempo = (
     <Stepper
@@ -66,5 +70,5 @@ export function TempoControls({ tall }: TabProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, alignSelf: 'center' },
+  slider: { flex: 4, alignSelf: 'center' },
 });
