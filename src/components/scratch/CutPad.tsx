@@ -73,7 +73,7 @@ export function CutPad({ upright }: CutPadProps): ReactElement {
       handlers={handlers}
       accessible
       role="button"
-      aria-label="Cut"
+      aria-label="Cut, hold to mute"
       accessibilityHint={latched ? 'Brings the sound back' : 'Mutes until pressed again'}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => setLatched(!latched)}

@@ -43,7 +43,7 @@ export function Turntable({ size, playing, renderLabel }: TurntableProps): React
       testID="turntable"
       label="Scratch the record"
       geometry={geometry}
-      hint={'Turn the record by hand.\nA second finger cuts.'}
+      hint={'Turn it by hand.\nA second finger cuts.'}
       style={[styles.table, { width: size, height: size }]}
     >
       <Platter running={playing} />
