@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { fixturePath, longMp3, readFixture } from '../../../../scripts/lib/audio-fixtures';
 import { seededRandom } from '../../../../scripts/lib/seeded-random';
 import { danceMusic } from '../../../../scripts/lib/synth-music';
+import { featureBlocks } from '../../../../src/domain/analysis/feature-blocks';
 import { SEEK_INDEX_SUFFIX } from '../../src/host';
 import { PAGE_FRAMES } from '../../src/protocol';
 import { createNodeInspector, openAudioFile } from '../../wasm/reader-node';
@@ -102,9 +103,16 @@ it('gives analysis the same features as the browser', async () => {
     return all;
   }, uriOf(source));
   expect(actual).toHaveLength(expected.length);
-  // The two maths libraries may round the last bit of a float differently.
-  const equal = actual.filter((byte, index) => byte === expected[index]);
-  expect(equal.length / expected.length).toBeGreaterThan(0.9);
+  // The two maths libraries round differently, which can also move a level by one step.
+  for (const [part, withinDb] of [
+    ['flux', -80],
+    ['chroma', -80],
+    ['levels', -50],
+  ] as const) {
+    const valuesOf = (bytes: number[]) =>
+      [...featureBlocks(Uint8Array.from(bytes))].flatMap((block) => [...block[part]]);
+    expect(differenceDb(valuesOf(actual), valuesOf(expected)), part).toBeLessThan(withinDb);
+  }
 });
 
 describe('a bad file', () => {
