@@ -3,7 +3,6 @@ import type { Locator } from '@playwright/test';
 import { risingTone } from '../../scripts/lib/synth-music';
 import { encodeWav, type Sound } from '../../scripts/lib/wav-file';
 import { expect, type App } from './app';
-import { waitForSound } from './audio';
 import { pitchHz } from './sound-measures';
 import { rewriteDatabase } from './storage';
 
@@ -23,7 +22,6 @@ export async function openDeckWith(app: App, sound: Sound): Promise<void> {
   await app.open();
   await app.play('Take');
   await app.openDeck();
-  await waitForSound(app.page);
 }
 
 export async function openPanel(app: App, name: string): Promise<void> {
