@@ -6,7 +6,9 @@
 #include <audioapi/dsp/deck-engine/phone/OutputHold.h>
 #include <audioapi/dsp/deck-engine/phone/readers/AudioFile.h>
 #include <jsc/JSCRuntime.h>
+#include <sys/prctl.h>
 
+#include <csignal>
 #include <fstream>
 #include <future>
 #include <iostream>
@@ -203,5 +205,7 @@ void run(int count, char** paths) {
 }  // namespace rig
 
 int main(int count, char** paths) {
+  // A run that is interrupted must not leave this behind.
+  prctl(PR_SET_PDEATHSIG, SIGKILL);
   rig::run(count, paths);
 }
