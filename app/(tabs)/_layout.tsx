@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useNavigationState } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 
@@ -14,6 +15,10 @@ import { TabBar } from '@/navigation/TabBar';
 const UNCHOSEN = Platform.select<ViewStyle>({ web: { visibility: 'hidden' } });
 
 export default function TabsLayout(): ReactElement {
+  // A list's page has its own capsule, and a browser keeps the tabs in the page beneath it.
+  const underList = useNavigationState(
+    ({ routes }) => Platform.OS === 'web' && routes.some(({ name }) => name === 'list/[id]'),
+  );
   return (
     <>
       <PlayerWash />
@@ -27,7 +32,7 @@ export default function TabsLayout(): ReactElement {
         }}
         tabBar={({ state, navigation }) => (
           <FloatingBars>
-            <NowPlaying />
+            {!underList && <NowPlaying />}
             <TabBar state={state} navigation={navigation} />
           </FloatingBars>
         )}
