@@ -104,10 +104,10 @@ test('a Mix List mixes out of each row for that row’s own length', async ({ ap
   await importTones(app, 2, 7);
   await app.openTab('Playlists');
   await fillList(app, 'Mix List', 'Warm-up', ['Bravo', 'Alpha']);
-  await app.button('Transition out of Bravo, 8 seconds').tap();
+  await app.button('Transition out of Bravo, 8 s').tap();
   await page.getByRole('slider', { name: 'Transition length' }).press('Home');
   await closeSheet(app, 'Transition');
-  await expect(app.button('Transition out of Bravo, 2 seconds')).toHaveText('2 s');
+  await expect(app.button('Transition out of Bravo, 2 s')).toHaveText('2 s');
 
   const heard = await recordDuring(
     page,

@@ -43,7 +43,7 @@ export function ListScreen({ list }: ListScreenProps): ReactElement {
     const seconds = transitionSec ?? defaultSeconds;
     return (
       <Chip
-        label={`Transition out of ${track.title}, ${seconds} seconds`}
+        label={`Transition out of ${track.title}, ${seconds} s`}
         text={`${seconds} s`}
         style={styles.transition}
         onPress={() =>
