@@ -56,6 +56,9 @@ export type SeekGesture =
   /** The finger left over from a pinch. It moves nothing, but can be joined for another. */
   | { phase: 'resting'; strip: 'scrolling'; finger: Touch };
 
+type OneFinger = Extract<SeekGesture, { finger: Touch }>;
+type Pinch = Extract<SeekGesture, { phase: 'pinching' }>;
+
 export const IDLE: SeekGesture = { phase: 'idle' };
 
 /** A drag that starts this near the overview's playhead picks it up where it is. */
@@ -154,6 +157,32 @@ function follow(drag: Drag, finger: Touch, strip: Strip, port: SeekPort): Drag {
   return strip.kind === 'overview' && moved.gear === 1 ? moved : { ...moved, positionMs };
 }
 
+function isLedBy(gesture: SeekGesture, finger: Touch, strip: Strip): gesture is OneFinger {
+  'worklet';
+  return 'finger' in gesture && gesture.strip === strip.kind && gesture.finger.id === finger.id;
+}
+
+function movePinch(pinch: Pinch, finger: Touch, port: SeekPort): Pinch {
+  'worklet';
+  const [first, second] = pinch.fingers;
+  const fingers: [Touch, Touch] = [
+    finger.id === first.id ? finger : first,
+    finger.id === second.id ? finger : second,
+  ];
+  const spanMs = clampSpan(pinch.spanTimesGap / gapDp(fingers));
+  port.zoom(spanMs);
+  return { phase: 'pinching', fingers, spanTimesGap: spanMs * gapDp(fingers) };
+}
+
+function liftFromPinch(pinch: Pinch, finger: Touch, port: SeekPort): SeekGesture {
+  'worklet';
+  const [remaining, other] = pinch.fingers.filter(({ id }) => id !== finger.id);
+  // A third finger, which had no part in the pinch, has lifted.
+  if (!remaining || other) return pinch;
+  port.onZoomed();
+  return { phase: 'resting', strip: 'scrolling', finger: remaining };
+}
+
 export function fingerMove(
   current: SeekGesture,
   finger: Touch,
@@ -161,20 +190,10 @@ export function fingerMove(
   port: SeekPort,
 ): SeekGesture {
   'worklet';
+  if (current.phase === 'pinching' && strip.kind === 'scrolling')
+    return movePinch(current, finger, port);
   let gesture = unlessEnded(current, port);
-  if (gesture.phase === 'idle' || gesture.phase === 'gliding') return gesture;
-  if (gesture.phase === 'pinching') {
-    if (strip.kind === 'overview') return gesture;
-    const [first, second] = gesture.fingers;
-    const fingers: [Touch, Touch] = [
-      finger.id === first.id ? finger : first,
-      finger.id === second.id ? finger : second,
-    ];
-    const spanMs = clampSpan(gesture.spanTimesGap / gapDp(fingers));
-    port.zoom(spanMs);
-    return { phase: 'pinching', fingers, spanTimesGap: spanMs * gapDp(fingers) };
-  }
-  if (gesture.strip !== strip.kind || gesture.finger.id !== finger.id) return gesture;
+  if (!isLedBy(gesture, finger, strip)) return gesture;
   if (gesture.phase === 'resting') return { ...gesture, finger };
   if (gesture.phase === 'pressed' && isDragStart(gesture.finger, finger) && !port.isHeld()) {
     gesture = beginDrag(gesture.finger, strip, port);
@@ -191,14 +210,9 @@ export function fingerUp(
 ): SeekGesture {
   'worklet';
   const gesture = unlessEnded(current, port);
-  if (gesture.phase === 'idle' || gesture.phase === 'gliding') return gesture;
-  if (gesture.phase === 'pinching') {
-    const [left, third] = gesture.fingers.filter(({ id }) => id !== finger.id);
-    if (strip.kind === 'overview' || !left || third) return gesture;
-    port.onZoomed();
-    return { phase: 'resting', strip: 'scrolling', finger: left };
-  }
-  if (gesture.strip !== strip.kind || gesture.finger.id !== finger.id) return gesture;
+  if (gesture.phase === 'pinching' && strip.kind === 'scrolling')
+    return liftFromPinch(gesture, finger, port);
+  if (!isLedBy(gesture, finger, strip)) return gesture;
   if (gesture.phase !== 'dragging') {
     if (strip.kind === 'overview') {
       const toMs = overviewMsAt(finger.x, strip, port.durationMs);

@@ -28,8 +28,8 @@ export interface Landmarks {
   cuesMs: number[];
 }
 
-export const MIN_SPAN_MS = 1000;
-export const MAX_SPAN_MS = 32_000;
+const MIN_SPAN_MS = 1000;
+const MAX_SPAN_MS = 32_000;
 
 const QUARTER_GEAR_DP = 48;
 const SIXTEENTH_GEAR_DP = 120;
