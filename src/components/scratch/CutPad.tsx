@@ -64,6 +64,7 @@ export function CutPad({ upright }: CutPadProps): ReactElement {
     },
     onKeyUp: (key) => PRESS_KEYS.includes(key) && setLatched(false),
     onBlur: () => setLatched(false),
+    onActivate: () => setLatched(!latched),
   });
 
   const light = useAnimatedStyle(() => ({ opacity: cutHolders.get().length > 0 ? 1 : 0 }));

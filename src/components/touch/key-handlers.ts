@@ -5,4 +5,6 @@ export interface KeyHandlers {
   onKeyUp?: (key: string) => void;
   /** The focus has gone, so keys that are still down will never be reported as up. */
   onBlur?: () => void;
+  /** A browser's screen reader has pressed it, which sends neither a key nor a touch. */
+  onActivate?: () => void;
 }

@@ -1,4 +1,4 @@
-import type { KeyboardEvent } from 'react';
+import type { KeyboardEvent, MouseEvent } from 'react';
 import type { ViewProps } from 'react-native';
 
 import type { KeyHandlers } from './key-handlers';
@@ -6,10 +6,11 @@ import type { KeyHandlers } from './key-handlers';
 interface WebKeyProps extends ViewProps {
   onKeyDown: (event: KeyboardEvent) => void;
   onKeyUp: (event: KeyboardEvent) => void;
+  onClick: (event: MouseEvent) => void;
 }
 
 /** Makes a view focusable and gives it keys, leaving the browser's own shortcuts alone. */
-export function keyProps({ onKeyDown, onKeyUp, onBlur }: KeyHandlers): WebKeyProps {
+export function keyProps({ onKeyDown, onKeyUp, onBlur, onActivate }: KeyHandlers): WebKeyProps {
   return {
     tabIndex: 0,
     onKeyDown: (event) => {
@@ -18,5 +19,7 @@ export function keyProps({ onKeyDown, onKeyUp, onBlur }: KeyHandlers): WebKeyPro
     },
     onKeyUp: (event) => onKeyUp?.(event.key),
     onBlur,
+    // A click that no pointer made has no count of clicks.
+    onClick: (event) => event.detail === 0 && onActivate?.(),
   };
 }
