@@ -1,13 +1,25 @@
+import type { Locator, Page } from '@playwright/test';
 import axe from 'axe-core';
 
+import { clicks } from '../scripts/lib/synth-music';
+import { encodeWav } from '../scripts/lib/wav-file';
 import { expect, test } from './support/app';
-import { toneFile } from './support/tone-files';
+import { pointIn } from './support/fingers';
+import { closeSheet } from './support/lists';
+import { field, sheet, tab } from './support/roles';
+
+const BEAT_FILE = {
+  name: 'Beat.wav',
+  mimeType: 'audio/wav',
+  buffer: encodeWav(clicks({ bpm: 120, seconds: 30, sampleRate: 22_050 }), { mono: true }),
+};
+const BROKEN_FILE = { name: 'Broken.mp3', mimeType: 'audio/mpeg', buffer: Buffer.from('no audio') };
 
 const TOUCH_SIZE = 48;
 const CONTROLS = 'button, input, textarea, [role=tab], [role=radio], [role=switch], [role=slider]';
 
 /** What axe finds serious on the screen now showing, and controls too small for a thumb. */
-async function faultsOn(page) {
+async function faultsOn(page: Page) {
   await page.evaluate(axe.source);
   return page.evaluate(
     async ({ controls, size }) => {
@@ -25,33 +37,92 @@ async function faultsOn(page) {
   );
 }
 
-test('every screen passes an accessibility scan, with controls large enough for a thumb', async ({
-  app,
-  page,
-}) => {
-  test.slow();
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  const scan = async (screen) => expect.soft(await faultsOn(page), screen).toEqual([]);
+/** Scans once `shown` has come to rest. */
+async function scan(screen: string, shown: Locator) {
+  await pointIn(shown);
+  expect.soft(await faultsOn(shown.page()), screen).toEqual([]);
+}
 
+test.beforeEach(({ page }) => page.emulateMedia({ reducedMotion: 'reduce' }));
+
+test('the Library, its sheets and Settings pass the scan', async ({ app, page }) => {
   await app.open();
-  await scan('the empty Library');
-  await app.importFiles([toneFile({ title: 'First' }), toneFile({ title: 'Second' })]);
-  await app.play('First');
+  await scan('empty Library', page.getByText('No music yet'));
+  await app.pickFiles([BEAT_FILE, BROKEN_FILE]);
+  await scan('Import', app.button('Done'));
+  await app.button('Done').tap();
+  await app.play('Beat');
   await app.button('Pause').tap();
-  await scan('the Library');
-  for (const tab of ['Playlists', 'Settings'] as const) {
-    await app.openTab(tab);
-    await scan(tab);
-  }
-  await app.button('Delete all music').tap();
-  await page.getByRole('alertdialog').waitFor();
-  await scan('the confirm dialog');
+  await scan('Library', app.rows('120'));
 
-  const [{ id }] = await app.query('SELECT id FROM tracks');
-  const trackSheets = ['actions', 'edit', 'add-to-list'].map((name) => `/track/${id}/${name}`);
-  for (const route of ['/deck', '/queue', '/new-list', ...trackSheets]) {
-    await app.open(route);
-    await app.button('Close').waitFor();
-    await scan(route);
+  await app.button('More for Beat').tap();
+  await scan('track actions', app.button('Play next'));
+  await app.button('Edit').tap();
+  await field(page, 'BPM override').fill('300');
+  await app.button('Save').tap();
+  await scan('Edit Track', page.getByText('BPM must be'));
+  await app.button('Close').tap();
+  await scan('a question', page.getByRole('alertdialog'));
+  await app.answer('Discard');
+
+  await app.trackAction('Beat', 'Add to queue');
+  await page.getByRole('textbox', { name: 'Search' }).fill('nothing like it');
+  await scan('a search with no matches', page.getByText('No matches'));
+  await app.openTab('Settings');
+  await scan('Settings', page.getByText('Storage used'));
+  await page.goto('/no/such/screen');
+  await scan('an unknown address', app.button('Open the Library'));
+});
+
+test('the lists and their sheets pass the scan', async ({ app, page }) => {
+  await app.open();
+  await app.importFiles([BEAT_FILE]);
+  await app.openTab('Playlists');
+  await app.button('Create Mix List').tap();
+  await app.button('Create').tap();
+  await scan('New Mix List', page.getByText('Enter a name'));
+  await field(page, 'Name').fill('Evening');
+  await app.button('Create').tap();
+  await scan('Playlists', app.button('Evening'));
+  await app.button('Evening').tap();
+  await scan('an empty list', page.getByText('No tracks yet'));
+  await app.button('Add tracks').tap();
+  await page.getByRole('checkbox', { name: 'Add Beat' }).tap();
+  await scan('Add tracks', sheet(page, 'Add tracks'));
+  await closeSheet(app, 'Add tracks');
+  await scan('a Mix List', app.button('Start Auto Mix'));
+  await app.button(/^Transition out of Beat/).tap();
+  await scan('Transition', sheet(page, 'Transition'));
+  await closeSheet(app, 'Transition');
+  await app.button('Back').tap();
+  await app.openTab('Library');
+  await app.trackAction('Beat', 'Add to playlist');
+  await scan('Add to playlist', sheet(page, 'Add to playlist'));
+});
+
+test('the Deck, its tabs and its sheets pass the scan', async ({ app, page }) => {
+  await app.open();
+  await app.importFiles([BEAT_FILE]);
+  await app.play('Beat');
+  await app.button('Pause').tap();
+  await app.trackAction('Beat', 'Add to queue');
+  await app.openDeck();
+  await app.button('Cue 1').tap();
+  await scan('Cues', app.button(/^Cue 1, 0:/));
+
+  const uses = { Loop: 'Loop 4 beats', Tempo: 'Lock key', FX: null, SFX: 'Horn' };
+  for (const [name, control] of Object.entries(uses)) {
+    await tab(page, name).tap();
+    if (control) await app.button(control).tap();
+    await scan(name, tab(page, name));
+  }
+  await page.getByTestId('mode-scratch').tap();
+  await scan('Scratch mode', app.button('Cut'));
+  await page.getByRole('radio', { name: 'Turntable' }).tap();
+  await scan('Turntable', page.getByTestId('turntable'));
+  for (const name of ['Lyrics', 'Queue']) {
+    await app.button(name).tap();
+    await scan(name, sheet(page, name));
+    await closeSheet(app, name);
   }
 });
