@@ -8,12 +8,15 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { withApp } from '../bench/lib/browser';
 import type { App } from '../e2e/support/app';
 import { pointIn, type Point } from '../e2e/support/fingers';
+import { rewriteDatabase } from '../e2e/support/storage';
 import { PHONE_BROWSER } from './lib/phone-browser';
 import { writePictureTracks } from './lib/picture-tracks';
 import { projectPath } from './lib/project';
 import { recordGif } from './lib/screen-recording';
 
 const FEATURED = 'House in A minor';
+/** A track's colours follow from its id, and this one gives the app's own violet. */
+const FEATURED_ID = '00000000-0000-4000-8000-000000000000';
 /** Cues, as shares of the overview. The pictures are taken at the last. */
 const CUE_SHARES = [0.16, 0.42, 0.62];
 const ANALYSIS_TIMEOUT_MS = 300_000;
@@ -53,6 +56,11 @@ async function fillLibrary(app: App, folder: string): Promise<void> {
   await app.open();
   await app.importFiles(files);
   await expect(app.rows('BPM')).toHaveCount(files.length, { timeout: ANALYSIS_TIMEOUT_MS });
+  await rewriteDatabase(
+    app.page,
+    `UPDATE tracks SET id = '${FEATURED_ID}' WHERE title = '${FEATURED}'`,
+  );
+  await app.open();
   await app.play(FEATURED);
 }
 
@@ -114,6 +122,7 @@ async function takePictures(app: App, workFolder: string): Promise<void> {
 
   await page.getByRole('radio', { name: 'Waveform' }).tap();
   await lastCue.tap();
+  await wait(600);
   const recording = { path: imagePath('seek-and-scratch.gif'), workFolder };
   await recordGif(page, recording, () => seekAndScratch(app));
 

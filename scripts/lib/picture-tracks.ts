@@ -72,9 +72,10 @@ export async function writePictureTracks(page: Page, folder: string): Promise<st
       `<div style="width:${COVER_PX}px;height:${COVER_PX}px;background:${cover}"></div>`,
     );
     await page.locator('div').screenshot({ path: coverPath });
-    const input = encodeWav(danceMusic({ ...music, seed: index + 1 }), { title, artist: ARTIST });
+    const input = encodeWav(danceMusic({ ...music, seed: index + 1 }));
+    const tags = ['-metadata', `title=${title}`, '-metadata', `artist=${ARTIST}`];
     const attachCover = ['-i', coverPath, '-c:v', 'copy', '-disposition:v', 'attached_pic'];
-    execFileSync('ffmpeg', ['-v', 'error', '-i', '-', ...attachCover, path], { input });
+    execFileSync('ffmpeg', ['-v', 'error', '-i', '-', ...attachCover, ...tags, path], { input });
     paths.push(path);
   }
   return paths;

@@ -17,8 +17,8 @@ interface Frame {
 
 /** A GIF counts time in hundredths of a second, which this divides evenly. */
 const FRAMES_PER_SEC = 20;
-/** With no dithering, what stands still costs nothing after the first frame. */
-const TO_GIF = `fps=${FRAMES_PER_SEC},split[a][b];[a]palettegen=128[p];[b][p]paletteuse=dither=none`;
+/** An ordered dither is the same in every frame, so what stands still is stored once. */
+const TO_GIF = `fps=${FRAMES_PER_SEC},split[a][b];[a]palettegen[p];[b][p]paletteuse=bayer:5`;
 
 async function framesDuring(page: Page, action: () => Promise<void>): Promise<Frame[]> {
   const frames: Frame[] = [];
