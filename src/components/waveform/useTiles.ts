@@ -5,6 +5,7 @@ import {
   useAnimatedReaction,
   useSharedValue,
   type DerivedValue,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
@@ -62,7 +63,11 @@ export function useTiles(source: TileSource, { spanMs, settledMs }: Zoom, width:
       const wanted = { centreMs: playhead.positionMs.get(), msPerDp: spanMs.get() / width };
       viewport.set(viewportToShow(wanted, viewport.get(), shownRow.get(), width));
     };
-    const mapper = startMapper(follow, [playhead.positionMs, spanMs, shownRow], [viewport]);
+    const mapper = startMapper(
+      follow,
+      [playhead.positionMs, spanMs, shownRow],
+      [viewport as SharedValue<unknown>],
+    );
     return () => stopMapper(mapper);
   }, [viewport, spanMs, shownRow, width]);
 
