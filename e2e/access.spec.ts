@@ -7,6 +7,7 @@ import { expect, test } from './support/app';
 import { pointIn } from './support/fingers';
 import { closeSheet } from './support/lists';
 import { field, sheet, tab } from './support/roles';
+import { toneFile } from './support/tone-files';
 
 const BEAT_FILE = {
   name: 'Beat.wav',
@@ -125,4 +126,13 @@ test('the Deck, its tabs and its sheets pass the scan', async ({ app, page }) =>
     await scan(name, sheet(page, name));
     await closeSheet(app, name);
   }
+});
+
+test('the Deck of a track with no BPM passes the scan', async ({ app, page }) => {
+  await app.open();
+  await app.importFiles([toneFile({ title: 'Drone' })]);
+  await app.play('Drone');
+  await app.openDeck();
+  await tab(page, 'Loop').tap();
+  await scan('Loop', app.button('Loop 4 beats, needs a BPM'));
 });

@@ -51,9 +51,9 @@ export function LoopControls({ tall }: TabProps): ReactElement {
     return (
       <LoopPad
         key={count}
-        label={`Loop ${count} ${unit}`}
+        label={`Loop ${count} ${unit}${hasBpm ? '' : ', needs a BPM'}`}
         text={`${count}`}
-        caption={hasBpm ? unit : 'no BPM'}
+        caption={unit}
         active={activeLoop?.beats === count}
         disabled={!hasBpm}
         onPressIn={() => controls.loopBeats(count, playhead.positionMs.get())}
