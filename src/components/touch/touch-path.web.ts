@@ -22,11 +22,17 @@ function recordPress(event: PointerEvent): void {
 }
 
 function recordMove(event: PointerEvent): void {
-  if (relaying) return;
   const merged = event.getCoalescedEvents();
   const last = lastTaken.get(event.pointerId);
   const points = (merged.length > 0 ? merged : [event]).filter((point) => isNew(point, last));
   pending = points.length > 0 ? { pointerId: event.pointerId, points } : null;
+}
+
+function takeMove(event: PointerEvent): void {
+  if (relaying) return;
+  recordMove(event);
+  // Its points have all been relayed early, and handling it again would cost a layout.
+  if (!pending && lastTaken.has(event.pointerId)) event.stopPropagation();
 }
 
 /** Has gesture-handler report the pending points, by giving it a move of our own. */
@@ -53,7 +59,7 @@ function forget(event: PointerEvent): void {
 // Capturing listeners run before gesture-handler's, and bubbling ones after.
 window.addEventListener('pointerdown', recordPress, { capture: true });
 window.addEventListener('pointerup', recordPress, { capture: true });
-window.addEventListener('pointermove', recordMove, { capture: true });
+window.addEventListener('pointermove', takeMove, { capture: true });
 window.addEventListener('pointerrawupdate', relayEarly);
 // Gesture-handler reports no move for the event that crosses a view's edge.
 window.addEventListener('pointermove', relay);
