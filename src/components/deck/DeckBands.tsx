@@ -65,16 +65,16 @@ export function DeckBands({ track, width, height, closing }: DeckBandsProps): Re
           />
         </View>
       )}
-      <View style={{ height: layout.card }}>
-        <WaveformCard
-          track={track}
-          mode={onTurntable ? 'scratch' : mode}
-          onModeChange={setMode}
-          cues={cues}
-          loop={loop}
-          layout={onTurntable ? 'slim' : 'full'}
-        />
-      </View>
+      <WaveformCard
+        width={width}
+        height={layout.card}
+        track={track}
+        mode={onTurntable ? 'scratch' : mode}
+        onModeChange={setMode}
+        cues={cues}
+        loop={loop}
+        layout={onTurntable ? 'slim' : 'full'}
+      />
       {layout.pads > 0 && <ScratchPads height={layout.pads} zoom={!onTurntable} />}
       <Transport height={layout.transport} />
       <ControlPanel

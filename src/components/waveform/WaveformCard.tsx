@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -13,7 +13,7 @@ import type { Marks } from './marks';
 import { readoutWidth, TimeReadout } from './TimeReadout';
 import { WaveformStrips } from './WaveformStrips';
 
-interface WaveformCardProps extends Partial<Marks> {
+interface WaveformCardProps extends Marks, Size {
   track: Track;
   mode: DeckMode;
   onModeChange: (mode: DeckMode) => void;
@@ -21,7 +21,6 @@ interface WaveformCardProps extends Partial<Marks> {
   layout: 'full' | 'slim';
 }
 
-const NO_CUES: Marks['cues'] = [];
 const MODES: Segment<DeckMode>[] = [
   { value: 'seek', label: 'Seek', icon: 'swap-horizontal', testID: 'mode-seek' },
   { value: 'scratch', label: 'Scratch', icon: 'disc-outline', testID: 'mode-scratch' },
@@ -29,31 +28,29 @@ const MODES: Segment<DeckMode>[] = [
 /** The switch's width with its icons. Where the times leave it less, it goes without them. */
 const SWITCH_WIDTH = 176;
 
-/** The Deck's waveform, overview, times and Seek/Scratch switch. It fills the box it is given. */
+/** The Deck's waveform, overview, times and Seek/Scratch switch. */
 export function WaveformCard({
   track,
   mode,
   onModeChange,
   layout,
-  cues = NO_CUES,
-  loop = null,
+  cues,
+  loop,
+  width,
+  height,
 }: WaveformCardProps): ReactElement {
-  // The strips keep their old form until the new one has been measured.
-  const [size, setSize] = useState<(Size & { slim: boolean }) | null>(null);
   const slim = layout === 'slim';
   const { durationMs } = track;
   const timeWidth = readoutWidth(durationMs, slim);
-  const parts = useMemo(() => size && cardLayout(size, size.slim, timeWidth), [size, timeWidth]);
-  const cramped = size !== null && size.width - 2 * (space.md + timeWidth) < SWITCH_WIDTH;
+  const parts = useMemo(
+    () => cardLayout({ width, height }, slim, timeWidth),
+    [width, height, slim, timeWidth],
+  );
+  const cramped = parts.scrolling.width - 2 * (space.md + timeWidth) < SWITCH_WIDTH;
 
   return (
-    <Card style={styles.fill} contentStyle={styles.content}>
-      <View
-        style={styles.fill}
-        onLayout={({ nativeEvent: { layout: box } }) => {
-          if (box.width > 0) setSize({ width: box.width, height: box.height, slim });
-        }}
-      >
+    <Card style={{ height }} contentStyle={styles.content}>
+      <View style={styles.fill}>
         <View style={[styles.row, { height: slim ? SLIM_ROW : sizes.touch }]}>
           <TimeReadout kind="elapsed" durationMs={durationMs} small={slim} />
           {!slim && (
@@ -66,15 +63,14 @@ export function WaveformCard({
           )}
           <TimeReadout kind="remaining" durationMs={durationMs} small={slim} />
         </View>
-        {parts && (
-          <WaveformStrips
-            track={track}
-            scratching={mode === 'scratch'}
-            layout={parts}
-            cues={cues}
-            loop={loop}
-          />
-        )}
+
+        <WaveformStrips
+          track={track}
+          scratching={mode === 'scratch'}
+          layout={parts}
+          cues={cues}
+          loop={loop}
+        />
       </View>
     </Card>
   );

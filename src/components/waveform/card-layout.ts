@@ -27,7 +27,8 @@ export const SLIM_ROW = 32;
 const SLIM_FOOT = space.xs;
 
 /** In the slim card the times stand beside the overview, and each takes `timeWidth`. */
-export function cardLayout({ width, height }: Size, slim: boolean, timeWidth: number): CardLayout {
+export function cardLayout(card: Size, slim: boolean, timeWidth: number): CardLayout {
+  const [width, height] = [card.width - 2 * OUTLINES, card.height - 2 * OUTLINES];
   const rowHeight = slim ? 0 : sizes.touch;
   const overviewHeight = slim ? SLIM_ROW : OVERVIEW_ROW;
   const side = slim ? space.md + timeWidth : 0;
