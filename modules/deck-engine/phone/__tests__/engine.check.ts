@@ -74,7 +74,7 @@ describe('a set that uses every control', () => {
       { steps: stepsFor(uriOf, semitones), out },
     );
 
-  // A key shift picks spectral peaks, so a last bit of difference in sin() can change a choice.
+  // With a key shift the two builds drift further apart: see docs/phone.md.
   it.each([
     [0, -90],
     [2, -40],
