@@ -95,15 +95,20 @@ test('a second finger or the Cut pad mutes, and the record moves on unheard', as
 }) => {
   const { at, msPerDp } = await openScratch(app);
   await hold(app, at(0));
+  const cutAt = async (point) => {
+    await app.fingers.down(point, 1);
+    // The next touch could otherwise reach the audio thread while the cut is still fading.
+    await record(page, 0.05);
+  };
   for (const cutter of [at(120), await pointIn(app.button('Cut'))]) {
-    await app.fingers.down(cutter, 1);
+    await cutAt(cutter);
     expect(rms(await stroke(app, at(-80)))).toBe(0);
     await app.fingers.up(1);
     expectTravel(await stroke(app, at(0)), -80 * msPerDp);
   }
 
   // Two things cut at once, and the sound waits for both.
-  await app.fingers.down(at(120), 1);
+  await cutAt(at(120));
   await app.fingers.down(app.button('Cut'), 2);
   await app.fingers.up(1);
   await app.fingers.up(0);
