@@ -1,3 +1,4 @@
+import { median } from '../bench/lib/figure';
 import { synthesise, tone } from '../scripts/lib/synth-music';
 import { expect, test } from './support/app';
 import { record, recordDuring, waitForSilence, waitForSound } from './support/audio';
@@ -14,7 +15,6 @@ import { fillList, importTones, TONES } from './support/lists';
 import { amplitudeAt, onsetsMs, pitchHz, rms, slice, windows } from './support/sound-measures';
 import { tapOverview } from './support/waveform';
 
-const median = (values) => values.toSorted((a, b) => a - b)[values.length >> 1];
 const gaps = (times) => times.slice(1).map((time, index) => time - times[index]);
 const upTwo = (hz) => hz * 2 ** (2 / 12);
 const hearPlace = (app) =>

@@ -1,5 +1,7 @@
+import { clamp } from './clamp';
+
 export const CUE_SLOTS = [1, 2, 3, 4] as const;
 
 /** A cue cannot lie beyond the track. */
 export const cuePositionMs = (positionMs: number, durationMs: number): number =>
-  Math.min(Math.max(Math.round(positionMs), 0), durationMs);
+  clamp(Math.round(positionMs), 0, durationMs);

@@ -1,4 +1,5 @@
 /** How one track is set to sound, and what the Deck reads out because of it. */
+import { clamp } from './clamp';
 import { shiftKey } from './camelot';
 import type { DeckState, Track } from './models';
 import { effectiveBpm, effectiveKey } from './track';
@@ -29,7 +30,7 @@ export const TEMPO_RESET: Partial<DeckState> = { tempoPct: 0, tempoLocked: false
 export const KEY_RESET: Partial<DeckState> = { keySemitones: 0, keyLocked: false };
 
 const within = (value: number, { min, max }: Range): number =>
-  Number.isNaN(value) ? 0 : Math.min(max, Math.max(min, value));
+  Number.isNaN(value) ? 0 : clamp(value, min, max);
 
 /** Applies a change, holding every value to its range. A lock never stops the user's own change. */
 export function changedDeck(deck: DeckState, patch: Partial<DeckState>): DeckState {

@@ -1,3 +1,5 @@
+import { clamp } from './clamp';
+
 /** A knob's turn runs from 0 to 1. A neutral value inside its range stands at the top, at 0.5. */
 export interface KnobScale {
   min: number;
@@ -19,7 +21,7 @@ export function turnOf(value: number, scale: KnobScale): number {
 
 export function valueAt(turn: number, scale: KnobScale): number {
   const neutral = neutralTurn(scale);
-  const offset = Math.min(1, Math.max(0, turn)) - neutral;
+  const offset = clamp(turn, 0, 1) - neutral;
   if (Math.abs(offset) < DETENT) return 0;
   const value = offset < 0 ? (-offset / neutral) * scale.min : (offset / (1 - neutral)) * scale.max;
   return onStep(value, scale.step);

@@ -2,9 +2,9 @@
  * What touches on the two strips mean: a tap, a drag, a glide or a pinch. One state serves both
  * strips, so they never pull the track two ways. Each step is a worklet that returns the next.
  */
+import { clamp } from './clamp';
 import {
   advanceGlide,
-  clamp,
   clampSpan,
   flingGlide,
   gearAt,

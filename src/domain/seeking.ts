@@ -1,4 +1,5 @@
 /** How a finger's path becomes a position in the track. All of it runs on the UI thread. */
+import { clamp } from './clamp';
 import { nearestBeatMs, type BeatGrid } from './beat-grid';
 import type { Touch } from './touch';
 
@@ -52,11 +53,6 @@ const GLIDE_MS = 325;
 const SNAP_DP = 6;
 const SNAP_MS = 40;
 const SNAP_BEAT_GAP_DP = 24;
-
-export function clamp(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
 
 export function clampSpan(spanMs: number): number {
   'worklet';

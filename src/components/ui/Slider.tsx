@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { clamp } from '@/domain/clamp';
 import { colors, radii, shadows, sizes } from '@/theme';
 
 import { adjustableProps } from './adjustable';
@@ -48,7 +49,7 @@ export function Slider({
 
   const change = (wanted: number): void => {
     const stepped = Number((min + Math.round((wanted - min) / step) * step).toFixed(6));
-    const next = Math.min(max, Math.max(min, stepped));
+    const next = clamp(stepped, min, max);
     if (next !== value) onChange(next);
   };
   const follow = ({ x }: { x: number }): void =>

@@ -1,5 +1,7 @@
 import { Platform, type ViewProps } from 'react-native';
 
+import { clamp } from '@/domain/clamp';
+
 interface Adjustable {
   label: string;
   value: number;
@@ -33,8 +35,7 @@ export function adjustableProps({
   valueText,
   onAdjust,
 }: Adjustable): ViewProps {
-  const move = (steps: number): void =>
-    onAdjust(Math.min(max, Math.max(min, value + steps * step)));
+  const move = (steps: number): void => onAdjust(clamp(value + steps * step, min, max));
   const shared: ViewProps = {
     accessible: true,
     tabIndex: 0,

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
-import { clamp } from '@/domain/seeking';
+import { clamp } from '@/domain/clamp';
 import { bandPaths, COLUMN_DP, resampleColumns } from '@/domain/waveform-shape';
 import { playhead } from '@/hooks/usePlayhead';
 import { colors, radii, space } from '@/theme';

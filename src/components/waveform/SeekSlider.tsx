@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { adjustableProps } from '@/components/ui/adjustable';
-import { clamp } from '@/domain/seeking';
+import { clamp } from '@/domain/clamp';
 import { formatTime } from '@/lib/time';
 import { playerStore } from '@/stores/app/player';
 

@@ -6,8 +6,8 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { clamp } from '@/domain/clamp';
 import { overviewMsAt, type SeekGesture, type Strip } from '@/domain/seek-gesture';
-import { clamp } from '@/domain/seeking';
 import { playhead } from '@/hooks/usePlayhead';
 import { formatTime, formatTimeTenths } from '@/lib/time';
 import { colors, radii, shadows, space, typography } from '@/theme';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
-import { clamp } from '@/domain/seeking';
+import { clamp } from '@/domain/clamp';
 import type { Viewport } from '@/domain/waveform-tiles';
 import { playhead } from '@/hooks/usePlayhead';
 import { cueColor, waveformColors } from '@/theme/waveform';
