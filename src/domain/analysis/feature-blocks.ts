@@ -12,7 +12,7 @@ const FLOAT_BYTES =
 const BLOCK_BYTES = FLOAT_BYTES + POINTS_PER_SECOND * BAND_COUNT;
 
 export interface FeatureBlock {
-  /** For each frame, the new sound summed by bin, the same by octave, and the loudness. */
+  /** For each frame, the new sound as loudness, the same as amplitude, and the whole loudness. */
   flux: Float32Array;
   /** For each frame, the strength of every third of a semitone from C. */
   chroma: Float32Array;

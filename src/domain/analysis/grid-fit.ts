@@ -17,6 +17,8 @@ const LEAST_SEARCH_SPAN_MS = 60_000;
 const FIRST_SEARCH_SPAN_MS = 300_000;
 const SPAN_GROWTH = 4;
 const PHASE_STEP_BINS = 0.25;
+/** Syncopation leaves piles this alike. Then the beat is the one that the music starts on. */
+const CLOSE_CALL = 0.75;
 /** An onset this near a line is on it. */
 const ON_BEAT_MS = 20;
 const BEATS_PER_PASSAGE = 16;
@@ -78,14 +80,25 @@ export function* refineTempo(onsets: Onset[], roughBpm: number): Work<number> {
   }
 }
 
-function* findPhaseMs(onsets: Onset[], beatMs: number): Work<number> {
-  const bins = yield* fold(onsets, beatMs, binsIn(beatMs));
-  let best = { position: 0, density: 0 };
-  for (let position = 0; position < bins.length; position += PHASE_STEP_BINS) {
-    const density = densityAt(bins, position);
-    if (density > best.density) best = { position, density };
+/** The tallest pile between two places, in bins. The places may lie outside the beat. */
+function tallestPile(bins: Float64Array, from: number, to: number): { at: number; height: number } {
+  let tallest = { at: from, height: 0 };
+  for (let at = from; at < to; at += PHASE_STEP_BINS) {
+    const height = densityAt(bins, at);
+    if (height > tallest.height) tallest = { at, height };
   }
-  return (best.position / bins.length) * beatMs;
+  return tallest;
+}
+
+function* findPhaseMs(onsets: Onset[], beatMs: number, startMs: number): Work<number> {
+  const bins = yield* fold(onsets, beatMs, binsIn(beatMs));
+  const binMs = beatMs / bins.length;
+  const [start, reach] = [(startMs % beatMs) / binMs, ON_BEAT_MS / binMs];
+  const tallest = tallestPile(bins, 0, bins.length);
+  // Sound from the first instant may have been cut from the middle of something.
+  if (startMs < ON_BEAT_MS) return tallest.at * binMs;
+  const opening = tallestPile(bins, start - reach, start + reach);
+  return (opening.height >= CLOSE_CALL * tallest.height ? opening : tallest).at * binMs;
 }
 
 /** The share of the music, by the accents of its onsets, in passages that follow the grid. */
@@ -117,7 +130,7 @@ export function* findFirstBeatMs(onsets: Onset[], bpm: number): Work<number | nu
   const [firstOnset] = onsets;
   if (!firstOnset) return null;
   const beatMs = MS_PER_MINUTE / bpm;
-  const phaseMs = yield* findPhaseMs(onsets, beatMs);
+  const phaseMs = yield* findPhaseMs(onsets, beatMs, firstOnset.timeMs);
   if ((yield* shareFollowing(onsets, beatMs, phaseMs)) < LEAST_SHARE_FOLLOWING) return null;
   const beatsToSound = Math.ceil((firstOnset.timeMs - ON_BEAT_MS - phaseMs) / beatMs);
   return Math.max(0, Math.round(phaseMs + beatsToSound * beatMs));

@@ -7,10 +7,10 @@ const BINS_PER_SEMITONE = CHROMA_BINS / PITCH_CLASSES;
 /** Noise and speech spread evenly, a third to each bin of a semitone. Notes gather in one. */
 const LEAST_SHARE_IN_TUNE = 0.42;
 
-/** The weight of each degree above the tonic: Krumhansl's, as Sha'ath (2011) adapted them to audio. */
+/** How much each degree above the tonic is played, as Albrecht and Shanahan (2013) counted. */
 const PROFILES: [Mode, number[]][] = [
-  ['major', [6.6, 2.0, 3.5, 2.3, 4.6, 4.0, 2.5, 5.2, 2.4, 3.7, 2.3, 3.4]],
-  ['minor', [6.5, 2.7, 3.5, 5.4, 2.6, 3.5, 2.5, 5.2, 4.0, 2.7, 4.3, 3.2]],
+  ['major', [238, 6, 111, 6, 137, 94, 16, 214, 9, 80, 8, 81]],
+  ['minor', [220, 6, 104, 123, 19, 103, 12, 214, 62, 22, 61, 52]],
 ];
 
 const sumOf = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
@@ -21,6 +21,15 @@ function standardised(values: number[]): number[] {
   const centred = values.map((value) => value - mean);
   const length = Math.hypot(...centred);
   return centred.map((value) => value / length);
+}
+
+/** Adds frames of chroma to a track's sum. Each counts alike, so that a drop's drums do not decide. */
+export function addChroma(sum: number[], frames: Float32Array): void {
+  for (let start = 0; start < frames.length; start += CHROMA_BINS) {
+    const frame = [...frames.subarray(start, start + CHROMA_BINS)];
+    const total = sumOf(frame) || 1;
+    frame.forEach((strength, bin) => (sum[bin] = (sum[bin] ?? 0) + strength / total));
+  }
 }
 
 /** One bin a semitone: those that are flat, true or sharp, whichever hold the most. */

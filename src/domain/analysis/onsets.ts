@@ -11,9 +11,11 @@ const LEAST_RISE = 0.04;
 const SILENT_LOUDNESS = 0.1;
 /** The flux peaks this long before a click, which enters the window ahead of its centre. */
 const FLUX_LEAD_MS = 7;
+/** A note takes the length of the window to enter it: these frames around the flux's peak. */
+const ATTACK_FRAMES = [-1, 0, 1, 2];
 const FRAMES_PER_STEP = 200;
-/** Places within a frame, after the flux by bin. */
-const BY_OCTAVE = 1;
+/** Places within a frame, after the flux as loudness. */
+const AS_AMPLITUDE = 1;
 const LOUDNESS = 2;
 
 export interface Onset {
@@ -44,7 +46,10 @@ function onsetAt(flux: Float32Array, frame: number): Onset | null {
   return {
     timeMs: (frame + vertex) * MS_PER_FRAME + FLUX_LEAD_MS,
     strength: peak - mean,
-    accent: flux[index + BY_OCTAVE] ?? 0,
+    accent: ATTACK_FRAMES.reduce(
+      (rise, step) => rise + (flux[index + step * FLUX_VALUES_PER_FRAME + AS_AMPLITUDE] ?? 0),
+      0,
+    ),
   };
 }
 

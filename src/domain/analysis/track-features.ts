@@ -6,7 +6,7 @@ import {
   FLUX_FRAMES_PER_SECOND,
   FLUX_VALUES_PER_FRAME,
 } from './feature-blocks';
-import { estimateKey, hasSteadyPitches } from './key';
+import { addChroma, estimateKey, hasSteadyPitches } from './key';
 import { findRhythm, type Rhythm } from './rhythm';
 import type { Work } from './sliced-work';
 import { WaveformBuilder } from './waveform-builder';
@@ -40,10 +40,7 @@ export class TrackFeatures {
       const fitting = flux.subarray(0, this.flux.length - this.fluxLength);
       this.flux.set(fitting, this.fluxLength);
       this.fluxLength += fitting.length;
-      chroma.forEach((strength, index) => {
-        const bin = index % CHROMA_BINS;
-        this.chroma[bin] = (this.chroma[bin] ?? 0) + strength;
-      });
+      addChroma(this.chroma, chroma);
       yield;
     }
   }

@@ -12,18 +12,13 @@ namespace {
 // 40 ms: long enough to tell notes apart, and short enough to place a drum.
 constexpr int kOnsetWindow = 512;
 constexpr int kOnsetBins = kOnsetWindow / 2;
-// Octaves below 100 Hz are only a bin or two wide, and are weighted as one.
-constexpr float kLowestOctaveBins = 100.0f * kOnsetWindow / Downmixer::kRate;
 
 }  // namespace
 
 OnsetEnvelope::OnsetEnvelope()
     : spectrogram_(kOnsetWindow, Downmixer::kRate / kFramesPerSecond),
       loudness_(kOnsetBins),
-      previous_(kOnsetBins),
-      octaveWeights_(kOnsetBins) {
-  for (int bin = 0; bin < kOnsetBins; ++bin) octaveWeights_[bin] = 1 / (bin + kLowestOctaveBins);
-}
+      previous_(kOnsetBins) {}
 
 void OnsetEnvelope::feed(const std::vector<float>& mono, std::vector<float>& flux) {
   spectrogram_.feed(mono);
@@ -32,16 +27,16 @@ void OnsetEnvelope::feed(const std::vector<float>& mono, std::vector<float>& flu
     const std::vector<float>& magnitudes = spectrogram_.magnitudes();
     std::transform(magnitudes.begin(), magnitudes.end(), loudness_.begin(),
                    [](float magnitude) { return std::sqrt(magnitude); });
-    Lanes byBin{}, byOctave{}, total{};
+    Lanes byLoudness{}, byAmplitude{}, total{};
     for (int bin = 0; bin < kOnsetBins; bin += kLaneCount) {
       const Lanes loudness = loadLanes(&loudness_[bin]);
-      const Lanes rise = greaterLanes(Lanes{}, loudness - loadLanes(&previous_[bin]));
-      byBin += rise;
-      byOctave += rise * loadLanes(&octaveWeights_[bin]);
+      const Lanes before = loadLanes(&previous_[bin]);
+      byLoudness += greaterLanes(Lanes{}, loudness - before);
+      byAmplitude += greaterLanes(Lanes{}, loudness * loudness - before * before);
       total += loudness;
     }
     previous_.swap(loudness_);
-    flux.insert(flux.end(), {sumOfLanes(byBin), sumOfLanes(byOctave), sumOfLanes(total)});
+    flux.insert(flux.end(), {sumOfLanes(byLoudness), sumOfLanes(byAmplitude), sumOfLanes(total)});
   }
 }
 

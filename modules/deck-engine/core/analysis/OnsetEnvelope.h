@@ -6,8 +6,9 @@
 
 namespace deck {
 
-// Spectral flux: how much new sound starts in each frame, first with every bin counting alike,
-// then with every octave, so that a kick outweighs a hi-hat. The third value is the loudness.
+// Spectral flux: how much new sound starts in each frame, first as loudness, in which soft
+// partials count, then as amplitude, in which a kick outweighs a hi-hat. The third value is the
+// frame's whole loudness.
 class OnsetEnvelope {
  public:
   static constexpr int kFramesPerSecond = 100;
@@ -22,7 +23,6 @@ class OnsetEnvelope {
   Spectrogram spectrogram_;
   std::vector<float> loudness_;
   std::vector<float> previous_;
-  std::vector<float> octaveWeights_;
 };
 
 }  // namespace deck
