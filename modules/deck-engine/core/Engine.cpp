@@ -10,6 +10,8 @@ constexpr int kOneShotCount = 6;
 // 40 dB down in 4 ms: as sharp as a crossfader can be without a click.
 constexpr double kCutGlideMs = 0.6;
 constexpr double kReportEveryMs = 15;
+// While the track keeps its course, the screen can work out the places between two reports.
+constexpr double kReportOnCourseEveryMs = 60;
 // Longer than the silence between two repeats of the echo.
 constexpr double kRingOutMs = 500;
 constexpr float kInaudible = 1e-5f;
@@ -60,7 +62,8 @@ void Engine::render(float* left, float* right, int frames) {
   const bool wasStill = deck_.transport().speed() == 0;
   Stereo{left, right, frames}.inChunks([&](const Stereo& chunk) { renderChunk(chunk); });
 
-  const bool isStale = frame_ - reportedAtFrame_ >= sampleRate_ * kReportEveryMs / 1000;
+  const double everyMs = isOnCourse() ? kReportOnCourseEveryMs : kReportEveryMs;
+  const bool isStale = frame_ - reportedAtFrame_ >= sampleRate_ * everyMs / 1000;
   const bool startedOrStopped = wasStill != (deck_.transport().speed() == 0) || !deck_.isMoving();
   if (reportIsDue_ || (wasMoving && (isStale || startedOrStopped))) reportPosition();
 }
@@ -164,12 +167,19 @@ void Engine::renderChunk(const Stereo& out) {
   }
 }
 
+bool Engine::isOnCourse() const {
+  const Transport& transport = deck_.transport();
+  const bool byHand = transport.motion() == Motion::held || transport.motion() == Motion::thrown;
+  return !byHand && !deck_.mixPosition() && transport.speed() == reportedSpeed_;
+}
+
 void Engine::reportPosition() {
   // If the host falls behind, positions wait, and leave room for events that must not be lost.
   reportIsDue_ = reports_.size() >= kReportCapacity / 2;
   if (reportIsDue_) return;
   reportedAtFrame_ = frame_;
   const Transport& transport = deck_.transport();
+  reportedSpeed_ = transport.speed();
   const auto& loop = transport.loop();
   constexpr double kNone = -1;
   reports_.push({

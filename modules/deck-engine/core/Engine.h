@@ -24,7 +24,7 @@ class Engine final : private Deck::Listener {
 
   // One thread at a time. False if the ring is full.
   bool send(const Command& command) { return commands_.push(command); }
-  // One thread. Position reports come about 60 times a second while anything moves.
+  // One thread. Position reports come while anything moves: often in a scratch or a mix.
   bool takeReport(Report& report) { return reports_.pop(report); }
 
   // The decoder thread. Every request must be handed back, filled with zeros if need be.
@@ -43,6 +43,7 @@ class Engine final : private Deck::Listener {
 
   void apply(const Command& command);
   void renderChunk(const Stereo& out);
+  bool isOnCourse() const;
   void reportPosition();
   void onTrackEvent(ReportKind kind, int32_t sourceId) override;
 
@@ -60,6 +61,7 @@ class Engine final : private Deck::Listener {
   int64_t frame_ = 0;
   int64_t ringsUntilFrame_ = 0;
   int64_t reportedAtFrame_ = 0;
+  double reportedSpeed_ = 0;
   bool reportIsDue_ = false;
   double mark_ = 0;
   double scrubId_ = 0;

@@ -109,7 +109,10 @@ export interface DeckEngine extends DeckGestures {
   fireSfx(id: SfxId): void;
   /** The latest position reported. */
   position(): DeckPosition;
-  /** About 60 a second while anything moves, and at once on `load` and `seek`. Never stale. */
+  /**
+   * About 16 a second in steady play, 60 in a scratch or a mix, and at once on a call that changes
+   * it. None is from before the last `load` or `seek`.
+   */
   onPosition(listener: (position: DeckPosition) => void): Unsubscribe;
   /** The next track has become the current one: with no gap, or as a transition starts. */
   onAdvanced(listener: (tag: string) => void): Unsubscribe;
