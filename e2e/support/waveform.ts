@@ -88,7 +88,8 @@ export async function tallestBarDp(page: Page): Promise<number> {
     page.getByTestId('waveform').evaluate((view) => {
       const box = view.getBoundingClientRect();
       let tallest = { half: 2, dp: null as number | null };
-      for (const tile of view.querySelectorAll<SVGSVGElement>('[data-testid=waveform-tile] svg')) {
+      for (const tile of view.querySelectorAll<SVGSVGElement>('[data-testid=waveform-tile]')) {
+        if (!tile.checkVisibility({ opacityProperty: true })) continue;
         const { a: stretch, e: left } = tile.getScreenCTM() ?? new DOMMatrix();
         const highs = tile.querySelector('path:last-child')?.getAttribute('d') ?? '';
         for (const [, x, half] of highs.matchAll(/M([\d.]+) -[\d.]+V([\d.]+)/g)) {
@@ -117,7 +118,8 @@ export async function framesDuring(page: Page, action: () => Promise<void>): Pro
     const look = (): void => {
       const box = view.getBoundingClientRect();
       let covered = 0;
-      for (const tile of view.querySelectorAll<SVGSVGElement>('[data-testid=waveform-tile] svg')) {
+      for (const tile of view.querySelectorAll<SVGSVGElement>('[data-testid=waveform-tile]')) {
+        if (!tile.checkVisibility({ opacityProperty: true })) continue;
         const { a: stretch, e: left } = tile.getScreenCTM() ?? new DOMMatrix();
         const right = left + stretch * tile.viewBox.baseVal.width;
         covered += Math.max(0, Math.min(right, box.right) - Math.max(left, box.left)) / box.width;

@@ -29,13 +29,6 @@ export interface TrackWaveform {
 export const relativeAmplitude = (level: number, fullLevel: number): number =>
   (level / fullLevel) ** 4;
 
-/** The height, from 0 to 1 and in proportion to amplitude, at which to draw each level. */
-export function heightsByLevel(fullLevel: number): Float32Array {
-  return Float32Array.from({ length: LEVEL_COUNT }, (_, level) =>
-    Math.min(1, relativeAmplitude(level, fullLevel)),
-  );
-}
-
 /** Makes a `TrackWaveform.read` from a reader that is only asked for bytes that exist. */
 export function paddedReader(
   readyPoints: number,

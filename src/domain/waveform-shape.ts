@@ -1,5 +1,5 @@
 /** Turns levels into SVG paths. Sizes are dp, and heights run from 0 to 1. */
-import { BAND_COUNT, MS_PER_POINT } from './waveform-detail';
+import { BAND_COUNT, MS_PER_POINT, relativeAmplitude } from './waveform-detail';
 
 /** Separate bars, for finding a place; or one filled outline, for seeing a sound's attack. */
 export type WaveformLook = 'bars' | 'filled';
@@ -49,7 +49,7 @@ export function pointsForColumns({ first, count, columnMs }: Columns): {
 export function columnHeights(
   levels: Uint8Array,
   columns: Columns,
-  heightOfLevel: Float32Array,
+  fullLevel: number,
 ): Float32Array {
   const { first, count, columnMs } = columns;
   const { firstPoint } = pointsForColumns(columns);
@@ -64,7 +64,7 @@ export function columnHeights(
       for (let point = Math.max(0, Math.min(start, end - 1 - holdPoints)); point < end; point++) {
         peak = Math.max(peak, levels[point * BAND_COUNT + band] ?? 0);
       }
-      height = Math.max(height * fall, heightOfLevel[peak] ?? 0);
+      height = Math.max(height * fall, Math.min(1, relativeAmplitude(peak, fullLevel)));
       if (column >= 0) heights[column * BAND_COUNT + band] = height;
     }
   });

@@ -1,9 +1,10 @@
 /**
  * The scrolling waveform is a row of tiles, each drawn once and then only moved. A few around
- * the playhead exist at a time, however long the track is.
+ * the playhead exist at a time, however long the track is. The row lies on one of two sheets: after
+ * a jump or a zoom it is drawn on the hidden one, and the two change places within a frame.
  */
 import { beatsBetween, type BeatGrid } from './beat-grid';
-import { heightsByLevel, type TrackWaveform } from './waveform-detail';
+import type { TrackWaveform } from './waveform-detail';
 import {
   bandPaths,
   COLUMN_DP,
@@ -23,6 +24,8 @@ const BEATS_PER_BAR = 4;
 const MIN_BEAT_GAP_DP = 10;
 /** Beyond this, stretched tiles look wrong, and the picture waits for new ones. */
 const MAX_STRETCH = 2.5;
+/** Further from its sheet's origin than this many tiles, a 32-bit float would misplace a row. */
+const SHEET_REACH = 256;
 
 /** What tiles are drawn from. */
 export interface TileSource {
@@ -35,10 +38,7 @@ export interface TileSource {
 }
 
 export interface Tile {
-  /** The same for tiles that are shown together. */
-  layer: string;
   index: number;
-  msPerDp: number;
   look: WaveformLook;
   /** Differs when the tile would be drawn differently. */
   edition: string;
@@ -55,7 +55,10 @@ export interface Viewport {
 
 /** A row of tiles, and the viewport that it was drawn for. */
 export interface TileRow extends Viewport {
-  layer: string;
+  look: WaveformLook;
+  /** Which sheet it lies on, 0 or 1, and the index of the tile at that sheet's left edge. */
+  side: number;
+  origin: number;
   first: number;
   last: number;
 }
@@ -96,6 +99,13 @@ export function viewportToShow(
   return rowFills(row, shown, width) ? shown : row;
 }
 
+function canExtend(row: TileRow, view: Viewport, look: WaveformLook): boolean {
+  const centre = tileAt(view.centreMs, view.msPerDp);
+  const isNear = centre >= row.first && centre <= row.last;
+  const isAlike = row.look === look && row.msPerDp === view.msPerDp;
+  return isNear && isAlike && Math.abs(centre - row.origin) <= SHEET_REACH;
+}
+
 /**
  * The row to draw next. After a jump or a zoom it holds only what is in view, to be quick. Each
  * later row adds a spare tile on each side, until it is `complete`.
@@ -106,22 +116,20 @@ export function planRow(
   width: number,
   previous: TileRow | null,
 ): { row: TileRow; complete: boolean } {
-  const layer = `${look} ${view.msPerDp}`;
   const centre = tileAt(view.centreMs, view.msPerDp);
   // A pinch squeezes tiles by up to √2 before they are redrawn.
   const inView = Math.ceil((Math.SQRT2 * width) / 2 / TILE_DP);
-  if (previous?.layer !== layer || centre < previous.first || centre > previous.last) {
-    return {
-      row: { ...view, layer, first: centre - inView, last: centre + inView },
-      complete: false,
-    };
+  if (!previous || !canExtend(previous, view, look)) {
+    const sheet = { side: previous?.side === 0 ? 1 : 0, origin: centre };
+    const row = { ...view, ...sheet, look, first: centre - inView, last: centre + inView };
+    return { row, complete: false };
   }
   const fullReach = inView + SPARE_TILES;
   const reach = Math.min(fullReach, Math.floor((previous.last - previous.first) / 2) + 1);
   // Scratching to and fro across a tile's edge must not drop and redraw the outermost tile.
   const first = previous.first === centre - reach - 1 ? previous.first : centre - reach;
   const last = previous.last === centre + reach + 1 ? previous.last : centre + reach;
-  return { row: { ...view, layer, first, last }, complete: reach === fullReach };
+  return { row: { ...previous, ...view, first, last }, complete: reach === fullReach };
 }
 
 /** A tile's columns and one more on each side, so that outlines join, cut to the track. */
@@ -136,18 +144,17 @@ function editionOf({ waveform, grid, ...source }: TileSource, columns: Columns):
   const { firstPoint, pointCount } = pointsForColumns(columns);
   const ready = Math.min(pointCount, Math.max(0, (waveform?.readyPoints ?? 0) - firstPoint));
   const parts = [ready, waveform?.fullLevel, grid?.firstBeatMs, grid?.beatMs];
-  return [...parts, source.trackId, source.durationMs, source.halfHeight].join();
+  return [...parts, ...Object.values(source), columns.columnMs].join();
 }
 
-async function drawTile(source: TileSource, row: TileRow, index: number): Promise<Tile> {
+async function drawTile(source: TileSource, msPerDp: number, index: number): Promise<Tile> {
   const { waveform, grid, durationMs, look, halfHeight } = source;
-  const { layer, msPerDp } = row;
   const columns = tileColumns(index, msPerDp, durationMs);
   const { firstPoint, pointCount } = pointsForColumns(columns);
   // Peaks that are missing or unreadable are drawn as a line, and seeking goes on without them.
   const levels =
     (await waveform?.read(firstPoint, pointCount).catch(() => null)) ?? new Uint8Array();
-  const heights = columnHeights(levels, columns, heightsByLevel(waveform?.fullLevel ?? 1));
+  const heights = columnHeights(levels, columns, waveform?.fullLevel ?? 1);
 
   const startMs = index * TILE_DP * msPerDp;
   const lines = (every: number): number[] => {
@@ -157,9 +164,7 @@ async function drawTile(source: TileSource, row: TileRow, index: number): Promis
     return beats.map((beatMs) => (beatMs - startMs) / msPerDp);
   };
   return {
-    layer,
     index,
-    msPerDp,
     look,
     edition: editionOf(source, columns),
     bands: bandPaths(heights, look, columns.first * COLUMN_DP - index * TILE_DP, halfHeight),
@@ -174,10 +179,8 @@ export async function drawRow(source: TileSource, row: TileRow, drawn: Tile[]): 
   const last = Math.min(row.last, tileAt(source.durationMs, row.msPerDp));
   for (let index = Math.max(0, row.first); index <= last; index++) {
     const edition = editionOf(source, tileColumns(index, row.msPerDp, source.durationMs));
-    const kept = drawn.find(
-      (tile) => tile.layer === row.layer && tile.index === index && tile.edition === edition,
-    );
-    tiles.push(kept ? Promise.resolve(kept) : drawTile(source, row, index));
+    const kept = drawn.find((tile) => tile.index === index && tile.edition === edition);
+    tiles.push(kept ? Promise.resolve(kept) : drawTile(source, row.msPerDp, index));
   }
   return Promise.all(tiles);
 }

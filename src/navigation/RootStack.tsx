@@ -28,7 +28,9 @@ export function RootStack(): ReactElement {
       <Stack
         screenOptions={SHEET}
         unstable_screenErrorBoundary={RecoveryScreen}
-        screenLayout={({ children }) => <ScreenScope>{children}</ScreenScope>}
+        screenLayout={({ route, children }) => (
+          <ScreenScope routeKey={route.key}>{children}</ScreenScope>
+        )}
       >
         <Stack.Screen name="(tabs)" options={PAGE} />
         <Stack.Screen name="list/[id]" options={PAGE} />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 export interface ScreenScopeProps {
+  routeKey: string;
   children: ReactNode;
 }
 

@@ -6,6 +6,7 @@ import {
   type MusicalTags,
 } from '@/domain/analysis/track-features';
 import type { TrackWaveform } from '@/domain/waveform-detail';
+import { nextTask } from '@/lib/next-task';
 
 /** Often enough to watch the waveform fill in, and seldom enough to redraw it each time. */
 const PROGRESS_INTERVAL_MS = 250;
@@ -30,12 +31,10 @@ export interface Analyzer {
   analyze(uri: string, options?: AnalyzeOptions): Promise<Analysis>;
 }
 
-const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
-
 /** `pause` gives the rest of the app a turn. */
 export function createAnalyzer(
   inspector: Pick<FileInspector, 'openFeatures'>,
-  pause: () => Promise<void> = nextTurn,
+  pause: () => Promise<void> = nextTask,
 ): Analyzer {
   return {
     async analyze(uri, { tags = NO_TAGS, signal, onWaveform } = {}) {

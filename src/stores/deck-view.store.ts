@@ -12,10 +12,13 @@ export interface DeckViewState {
   slip: boolean;
   /** Where the screen cannot hold both, whether the control panel gives way to the surface. */
   panelFolded: boolean;
+  /** Whether the Deck is up and in place, so that nothing beneath it can be seen. */
+  fillsScreen: boolean;
   setMode: (mode: DeckMode) => void;
   setSurface: (surface: DeckSurface) => void;
   toggleSlip: () => void;
   setPanelFolded: (folded: boolean) => void;
+  setFillsScreen: (fills: boolean) => void;
 }
 
 interface DeckViewDependencies {
@@ -28,6 +31,7 @@ export function createDeckViewStore({ engine }: DeckViewDependencies): StoreApi<
     surface: 'waveform',
     slip: false,
     panelFolded: true,
+    fillsScreen: false,
     setMode: (mode) => set({ mode }),
     setSurface: (surface) => set({ surface, panelFolded: true }),
     toggleSlip: () => {
@@ -36,5 +40,6 @@ export function createDeckViewStore({ engine }: DeckViewDependencies): StoreApi<
       set({ slip });
     },
     setPanelFolded: (panelFolded) => set({ panelFolded }),
+    setFillsScreen: (fillsScreen) => set({ fillsScreen }),
   }));
 }

@@ -51,8 +51,8 @@ function rowAt(centreMs: number, spanMs: number) {
 }
 
 /** The times at the middles of the low band's bars that reach full height. */
-const fullBarsMs = (tiles: Tile[]) =>
-  tiles.flatMap(({ bands, index, msPerDp }) =>
+const fullBarsMs = (tiles: Tile[], msPerDp = 6000 / WIDTH) =>
+  tiles.flatMap(({ bands, index }) =>
     [...bands[0].matchAll(/M(-?[\d.]+) -50V/g)].map(
       ([, x]) => (index * TILE_DP + Number(x)) * msPerDp,
     ),
@@ -64,7 +64,8 @@ describe('waveform tiles', () => {
     async (spanMs) => {
       const hitMs = 7_000_123;
       const row = rowAt(hitMs - 200, spanMs);
-      const [firstMs] = fullBarsMs(await drawRow(sourceWithHit(hitMs).source, row, []));
+      const tiles = await drawRow(sourceWithHit(hitMs).source, row, []);
+      const [firstMs] = fullBarsMs(tiles, row.msPerDp);
       expect(Math.abs(firstMs - hitMs)).toBeLessThanOrEqual(row.msPerDp + MS_PER_POINT / 2);
     },
   );
@@ -129,6 +130,26 @@ describe('waveform tiles', () => {
 });
 
 describe('the view after a jump', () => {
+  it('is drawn on the hidden sheet, as is a new zoom or look', () => {
+    const shown = rowAt(10_000, 7000);
+    const sideFor = (centreMs: number, msPerDp: number, look = shown.look) =>
+      planRow({ centreMs, msPerDp }, look, WIDTH, shown).row.side;
+    expect(sideFor(16_000, 20)).toBe(shown.side);
+    for (const side of [sideFor(900_000, 20), sideFor(10_000, 40), sideFor(10_000, 20, 'filled')]) {
+      expect(side).toBe(1 - shown.side);
+    }
+  });
+
+  it('stays where a 32-bit float can place it, through two hours of play', () => {
+    let row = rowAt(0, 1000);
+    let furthestDp = 0;
+    for (let centreMs = 0; centreMs < TWO_HOURS_MS; centreMs += 500) {
+      row = planRow({ centreMs, msPerDp: row.msPerDp }, 'bars', WIDTH, row).row;
+      furthestDp = Math.max(furthestDp, (row.last - row.origin) * TILE_DP);
+    }
+    expect(Math.fround(furthestDp + 1 / 64)).toBe(furthestDp + 1 / 64);
+  });
+
   it('keeps the old picture until the new tiles are there, so it is never blank', () => {
     const here = { centreMs: 10_000, msPerDp: 20 };
     const there = { centreMs: 900_000, msPerDp: 20 };

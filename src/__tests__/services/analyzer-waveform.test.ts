@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import {
   BAND_COUNT,
-  heightsByLevel,
   MS_PER_POINT,
+  relativeAmplitude,
   type TrackWaveform,
 } from '@/domain/waveform-detail';
 import { danceMusic, synthesise, tone } from '../../../scripts/lib/synth-music';
@@ -14,8 +14,9 @@ const bandOf = (values: Uint8Array | Float32Array, band: number) =>
 /** The height at which each band is drawn over a tenth of a second. */
 async function heightsAt(waveform: TrackWaveform, ms: number) {
   const levels = await waveform.read(ms / MS_PER_POINT, 100 / MS_PER_POINT);
-  const heights = heightsByLevel(waveform.fullLevel);
-  return [0, 1, 2].map((band) => heights[Math.max(...bandOf(levels, band))]);
+  return [0, 1, 2].map((band) =>
+    relativeAmplitude(Math.max(...bandOf(levels, band)), waveform.fullLevel),
+  );
 }
 
 describe('the waveform', () => {

@@ -1,8 +1,9 @@
 import { audioPlatform } from '@deck-engine/index';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { PlayerWash } from '@/components/track/PlayerWash';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { MIN_DECK_HEIGHT } from '@/domain/deck-layout';
 import { useDropToClose } from '@/hooks/useDropToClose';
 import { useSpaceKey } from '@/hooks/useSpaceKey';
+import { useDeckView } from '@/stores/app/deck-view';
 import { usePlayer } from '@/stores/app/player';
 import { sizes, space } from '@/theme';
 
@@ -25,6 +27,14 @@ export function DeckScreen(): ReactElement {
   const closing = useDropToClose({ rises: false });
   const { drop } = closing;
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  const setFillsScreen = useDeckView((state) => state.setFillsScreen);
+  useAnimatedReaction(
+    () => drop.get() === 0,
+    (fills, filled) => {
+      if (fills !== filled) scheduleOnRN(setFillsScreen, fills);
+    },
+  );
 
   useSpaceKey(usePlayer((state) => state.togglePlay));
   useEffect(() => {

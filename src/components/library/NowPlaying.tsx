@@ -2,10 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import { TrackArtwork } from '@/components/track/TrackArtwork';
 import { IconButton } from '@/components/ui/IconButton';
+import { MovingView } from '@/components/ui/MovingView';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { isNeutral } from '@/domain/deck-state';
@@ -26,14 +27,14 @@ function ProgressLine({ durationMs }: { durationMs: number }): ReactElement {
   const grow = useAnimatedStyle(() => ({ transform: [{ scaleX: played.get() }] }));
   return (
     <View style={styles.rail}>
-      <Animated.View style={[styles.line, grow]}>
+      <MovingView style={[styles.line, grow]}>
         <LinearGradient
           colors={gradients.signature}
           start={[0, 0]}
           end={[1, 0]}
           style={styles.fill}
         />
-      </Animated.View>
+      </MovingView>
     </View>
   );
 }

@@ -43,7 +43,7 @@ export function ScratchSurface({
   const keys = useScratchKeys(label, sensitivity);
 
   return (
-    <TouchSurface handlers={handlers} {...keys} {...view}>
+    <TouchSurface handlers={handlers} urgent {...keys} {...view}>
       {children}
       {hint && !hintSeen ? (
         <View style={styles.hint}>

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
-import { OWN_LAYER } from '@/components/ui/own-layer';
+import { MovingView } from '@/components/ui/MovingView';
 import type { ScratchGeometry } from '@/domain/scratch-hand';
 import { recordAngleDeg } from '@/domain/turntable';
 import { playhead } from '@/hooks/usePlayhead';
@@ -47,20 +47,20 @@ export function Turntable({ size, playing, renderLabel }: TurntableProps): React
       style={[styles.table, { width: size, height: size }]}
     >
       <Platter running={playing} />
-      <Animated.View style={[styles.hand, ghostTurn]}>
+      <MovingView style={[styles.hand, ghostTurn]}>
         <View style={[styles.marker, styles.ghost]}>
           {GHOST_DASHES.map((dash) => (
             <View key={dash} style={styles.dash} />
           ))}
         </View>
-      </Animated.View>
-      <Animated.View testID="turntable-marker" style={[styles.hand, turn]}>
+      </MovingView>
+      <MovingView testID="turntable-marker" style={[styles.hand, turn]}>
         <View style={[styles.marker, styles.sticker]} />
-      </Animated.View>
+      </MovingView>
       {/* With reduced motion the marker alone shows the angle. */}
-      <Animated.View style={[styles.label, !reducedMotion && turn]}>
+      <MovingView style={[styles.label, !reducedMotion && turn]}>
         {renderLabel(Math.round(size * LABEL_SHARE))}
-      </Animated.View>
+      </MovingView>
       <View style={styles.spindle} />
     </ScratchSurface>
   );
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     boxShadow: glow(colors.action, 0.3, 32),
   },
   /** A sliver through the spindle, so that little is redrawn as it turns. */
-  hand: { ...OWN_LAYER, position: 'absolute', top: 0, bottom: 0, width: 5, alignItems: 'center' },
+  hand: { position: 'absolute', top: 0, bottom: 0, width: 5, alignItems: 'center' },
   marker: { position: 'absolute', top: '6%', height: '22%' },
   sticker: {
     width: 5,
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   },
   ghost: { width: 2, justifyContent: 'space-between' },
   dash: { height: '7%', backgroundColor: turntableColors.ghost },
-  label: { ...OWN_LAYER, borderRadius: radii.pill, overflow: 'hidden' },
+  label: { borderRadius: radii.pill, overflow: 'hidden' },
   spindle: {
     position: 'absolute',
     width: '5.6%',

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { OWN_LAYER } from '@/components/ui/own-layer';
+import { MovingView } from '@/components/ui/MovingView';
 import type { Point } from '@/domain/touch';
 import { colors, radii, tint } from '@/theme';
 
@@ -23,12 +23,11 @@ export function FingerRing({ point }: FingerRingProps): ReactElement {
       transform: [{ translateX: at?.x ?? 0 }, { translateY: at?.y ?? 0 }],
     };
   });
-  return <Animated.View style={[styles.ring, placement]} />;
+  return <MovingView style={[styles.ring, placement]} />;
 }
 
 const styles = StyleSheet.create({
   ring: {
-    ...OWN_LAYER,
     position: 'absolute',
     left: -SIZE / 2,
     top: -SIZE / 2,

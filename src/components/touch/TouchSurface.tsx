@@ -4,9 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Touch } from '@/domain/touch';
-
-import { touchPath } from './touch-path';
 import { runOnUiThread } from '@/lib/ui-thread';
+
+import { touchOf, useFingerFollower } from './finger-path';
 
 /** Worklets, called once for each finger and each point of its path. */
 export interface TouchHandlers {
@@ -19,6 +19,8 @@ export interface TouchHandlers {
 
 interface TouchSurfaceProps extends ViewProps {
   handlers: TouchHandlers;
+  /** Whether a move is heard, and so is wanted sooner than the next frame. */
+  urgent?: boolean;
   ref?: Ref<View>;
 }
 
@@ -39,9 +41,15 @@ function cancelFingers(fingerIds: SharedValue<number[]>, handlers: TouchHandlers
  * Reports raw touches on the UI thread from the moment they land. A pan would not do: it starts
  * only after a dead zone, and averages its fingers.
  */
-export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): ReactElement {
+export function TouchSurface({
+  handlers,
+  urgent = false,
+  style,
+  ...view
+}: TouchSurfaceProps): ReactElement {
   // Counted here, since iOS and Android need not agree on whether a lifting finger still counts.
   const fingerIds = useSharedValue<number[]>([]);
+  const follow = useFingerFollower(handlers.onMove, urgent);
 
   const gesture = useMemo(
     () =>
@@ -52,14 +60,14 @@ export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): R
           if (fingerIds.get().length === 0) manager.activate();
           for (const finger of event.changedTouches) {
             fingerIds.set([...fingerIds.get(), finger.id]);
-            touchPath(finger).forEach((touch) => handlers.onDown(touch));
+            handlers.onDown(touchOf(finger));
+            follow?.(finger);
           }
         })
         .onTouchesMove((event) => {
           'worklet';
           for (const finger of event.changedTouches) {
-            if (!fingerIds.get().includes(finger.id)) continue;
-            touchPath(finger).forEach((touch) => handlers.onMove(touch));
+            if (fingerIds.get().includes(finger.id)) handlers.onMove(touchOf(finger));
           }
         })
         .onTouchesUp((event, manager) => {
@@ -67,9 +75,7 @@ export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): R
           for (const finger of event.changedTouches) {
             if (!fingerIds.get().includes(finger.id)) continue;
             fingerIds.set(fingerIds.get().filter((id) => id !== finger.id));
-            touchPath(finger).forEach((touch, index, path) =>
-              index < path.length - 1 ? handlers.onMove(touch) : handlers.onUp(touch),
-            );
+            handlers.onUp(touchOf(finger));
           }
           if (fingerIds.get().length === 0) manager.end();
         })
@@ -79,7 +85,7 @@ export function TouchSurface({ handlers, style, ...view }: TouchSurfaceProps): R
           cancelFingers(fingerIds, handlers);
           if (OUTLIVES_CANCEL) manager.end();
         }),
-    [fingerIds, handlers],
+    [fingerIds, follow, handlers],
   );
 
   const cancel = useEffectEvent(() => runOnUiThread(cancelFingers, fingerIds, handlers));

@@ -22,10 +22,12 @@ export function stopIdleFlings(): void {
     const onMove = (move: TouchEvent): void => {
       const { clientX = 0, clientY = 0 } = move.touches[0] ?? {};
       const [across, along] = [Math.abs(clientX - down.clientX), Math.abs(clientY - down.clientY)];
+      // Nothing else wants it, and react-native-web would search the whole tree for a responder.
+      if (isOurs) move.stopPropagation();
       if (Math.hypot(across, along) <= SLOP) return;
       isOurs ||= across > along;
-      if (isOurs && move.cancelable) move.preventDefault();
-      else lifted.abort();
+      if (!isOurs) lifted.abort();
+      else if (move.cancelable) move.preventDefault();
     };
     const onEnd = ({ touches }: TouchEvent): void => {
       if (touches.length === 0) lifted.abort();

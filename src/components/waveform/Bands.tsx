@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
 
 import type { BandPaths, WaveformLook } from '@/domain/waveform-shape';
 import { waveformColors } from '@/theme/waveform';
+
+import { PlainPath } from './PlainPath';
 
 interface BandsProps {
   paths: BandPaths;
@@ -15,9 +16,15 @@ const BAR_WIDTH = 1.5;
 export function Bands({ paths, look }: BandsProps): ReactElement[] {
   return waveformColors.bands.map((color, band) =>
     look === 'bars' ? (
-      <Path key={color} d={paths[band] ?? ''} fill="none" stroke={color} strokeWidth={BAR_WIDTH} />
+      <PlainPath
+        key={color}
+        d={paths[band] ?? ''}
+        fill="none"
+        stroke={color}
+        strokeWidth={BAR_WIDTH}
+      />
     ) : (
-      <Path key={color} d={paths[band] ?? ''} fill={color} />
+      <PlainPath key={color} d={paths[band] ?? ''} fill={color} />
     ),
   );
 }

@@ -1,12 +1,9 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
+import { MovingView } from '@/components/ui/MovingView';
 import { clamp } from '@/domain/clamp';
 import { bandPaths, COLUMN_DP, resampleColumns } from '@/domain/waveform-shape';
 import { playhead } from '@/hooks/usePlayhead';
@@ -15,7 +12,7 @@ import { cueColor, waveformColors } from '@/theme/waveform';
 
 import { Bands } from './Bands';
 import type { Marks } from './marks';
-import { MOVING, toPixel } from './placement';
+import { ALONG_STRIP, toPixel } from './placement';
 import { Pointer } from './Pointer';
 
 interface OverviewPictureProps extends Marks {
@@ -60,18 +57,12 @@ export const OverviewPicture = memo(function OverviewPicture({
     const slipMs = playhead.slipMs.get();
     return slipMs === null ? null : xAt(slipMs, durationMs, width);
   });
-  const played = useAnimatedStyle(() => ({ transform: [{ scaleX: x.get() / width }] }));
-  const line = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
+  const follow = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
+  const zoom = useAnimatedStyle(() => ({ transform: [{ scaleX: spanMs.get() / durationMs }] }));
   const slip = useAnimatedStyle(() => ({
     opacity: slipX.get() === null ? 0 : 1,
     transform: [{ translateX: slipX.get() ?? 0 }],
   }));
-  const visible = useAnimatedStyle(() => {
-    const reach = ((spanMs.get() / durationMs) * width) / 2;
-    const left = Math.max(0, x.get() - reach);
-    const right = Math.min(width, x.get() + reach);
-    return { transform: [{ translateX: left }, { scaleX: (right - left) / width }] };
-  });
 
   const at = (positionMs: number): number => xAt(positionMs, durationMs, width);
   return (
@@ -84,8 +75,10 @@ export const OverviewPicture = memo(function OverviewPicture({
         >
           <Bands paths={paths} look="bars" />
         </Svg>
-        <Animated.View style={[styles.stretched, styles.played, played]} />
-        <Animated.View style={[styles.stretched, styles.visible, visible]} />
+        <MovingView style={[styles.played, { left: -width, width }, follow]}>
+          <MovingView style={[styles.visible, { left: width / 2, width }, zoom]} />
+          <View style={[styles.line, { left: width - LINE_WIDTH / 2 }]} />
+        </MovingView>
         {loop && (
           <View
             style={[
@@ -106,8 +99,7 @@ export const OverviewPicture = memo(function OverviewPicture({
             />
           </Svg>
         )}
-        <Animated.View style={[styles.line, styles.slip, slip]} />
-        <Animated.View style={[styles.line, line]} />
+        <MovingView style={[styles.line, styles.slip, slip]} />
       </View>
       {cues.map(({ slot, positionMs }) => (
         <Pointer key={slot} color={cueColor(slot)} width={space.sm} x={at(positionMs)} top={1} />
@@ -117,10 +109,10 @@ export const OverviewPicture = memo(function OverviewPicture({
 });
 
 const styles = StyleSheet.create({
-  bands: { ...StyleSheet.absoluteFill, top: POINTER_ROOM },
-  stretched: { ...MOVING, right: 0, transformOrigin: 'left' },
-  played: { backgroundColor: waveformColors.playedOverview },
-  visible: { backgroundColor: waveformColors.window },
+  bands: { ...StyleSheet.absoluteFill, top: POINTER_ROOM, overflow: 'hidden' },
+  /** Dims what has been played. Its right edge carries the playhead and the visible window. */
+  played: { ...ALONG_STRIP, backgroundColor: waveformColors.playedOverview },
+  visible: { ...ALONG_STRIP, backgroundColor: waveformColors.window },
   loop: {
     position: 'absolute',
     top: 0,
@@ -131,7 +123,7 @@ const styles = StyleSheet.create({
     backgroundColor: waveformColors.loopRegion,
   },
   line: {
-    ...MOVING,
+    ...ALONG_STRIP,
     left: -LINE_WIDTH / 2,
     width: LINE_WIDTH,
     borderRadius: radii.pill,

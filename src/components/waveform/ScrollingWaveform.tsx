@@ -10,10 +10,10 @@ import { waveformColors } from '@/theme/waveform';
 import { FLAG_HEIGHT } from './Flag';
 import type { Marks } from './marks';
 import { Pointer } from './Pointer';
+import { TileSheet } from './TileSheet';
 import { useTiles } from './useTiles';
 import type { Zoom } from './useZoom';
 import { ViewMarks } from './ViewMarks';
-import { WaveformTile } from './WaveformTile';
 
 interface ScrollingWaveformProps extends Marks {
   trackId: string;
@@ -56,23 +56,28 @@ export const ScrollingWaveform = memo(function ScrollingWaveform({
     }),
     [trackId, waveform, grid, durationMs, scratching, halfHeight],
   );
-  const { tiles, shownRow, viewport } = useTiles(source, zoom, width);
+  const tiles = useTiles(source, zoom, width);
 
   return (
     <View aria-hidden style={styles.picture}>
-      {tiles.map((tile) => (
-        <WaveformTile
-          key={`${tile.layer} ${tile.index}`}
-          tile={tile}
-          viewport={viewport}
-          shownRow={shownRow}
+      {[0, 1].map((side) => (
+        <TileSheet
+          key={side}
+          side={side}
+          {...tiles}
           viewWidth={width}
           height={height}
           headroom={headroom}
         />
       ))}
       <View style={styles.played} />
-      <ViewMarks cues={cues} loop={loop} showsSlip={scratching} viewport={viewport} width={width} />
+      <ViewMarks
+        cues={cues}
+        loop={loop}
+        showsSlip={scratching}
+        viewport={tiles.viewport}
+        width={width}
+      />
       <View style={styles.playhead} />
       <Pointer color={colors.white} width={space.md} x={width / 2} />
     </View>

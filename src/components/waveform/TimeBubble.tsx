@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 
+import { MovingView } from '@/components/ui/MovingView';
 import { clamp } from '@/domain/clamp';
 import { overviewMsAt, type SeekGesture, type Strip } from '@/domain/seek-gesture';
 import { playhead } from '@/hooks/usePlayhead';
@@ -13,7 +10,7 @@ import { formatTime, formatTimeTenths } from '@/lib/time';
 import { colors, radii, shadows, space, typography } from '@/theme';
 
 import { LiveText } from './LiveText';
-import { MOVING, toPixel } from './placement';
+import { ALONG_STRIP, toPixel } from './placement';
 import { readoutWidth } from './TimeReadout';
 
 interface TimeBubbleProps {
@@ -59,15 +56,15 @@ export function TimeBubble({
     };
   });
   return (
-    <Animated.View aria-hidden style={[styles.bubble, { width, bottom }, placement]}>
+    <MovingView aria-hidden style={[styles.bubble, { width, bottom }, placement]}>
       <LiveText text={text} style={[styles.text, { width }]} testID="time-bubble" />
-    </Animated.View>
+    </MovingView>
   );
 }
 
 const styles = StyleSheet.create({
   bubble: {
-    ...MOVING,
+    ...ALONG_STRIP,
     top: 'auto',
     height: HEIGHT,
     justifyContent: 'center',

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
+import { MovingView } from '@/components/ui/MovingView';
 import { clamp } from '@/domain/clamp';
 import type { Viewport } from '@/domain/waveform-tiles';
 import { playhead } from '@/hooks/usePlayhead';
@@ -9,7 +10,7 @@ import { cueColor, waveformColors } from '@/theme/waveform';
 
 import { Flag, FLAG_REACH } from './Flag';
 import type { LoopRegion, Marks } from './marks';
-import { MOVING, xInView } from './placement';
+import { ALONG_STRIP, xInView } from './placement';
 
 interface InView {
   viewport: DerivedValue<Viewport>;
@@ -38,11 +39,12 @@ function Pinned({
   width,
   children,
 }: InView & { atMs: number; children: ReactNode }): ReactElement {
-  const placement = useAnimatedStyle(() => {
-    const x = clamp(xInView(atMs, viewport.get(), width), -FLAG_REACH, width + FLAG_REACH);
-    return { transform: [{ translateX: x }] };
-  });
-  return <Animated.View style={[styles.flag, placement]}>{children}</Animated.View>;
+  // Out of view this stays the same, and the style rests.
+  const x = useDerivedValue(() =>
+    clamp(xInView(atMs, viewport.get(), width), -FLAG_REACH, width + FLAG_REACH),
+  );
+  const placement = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
+  return <MovingView style={[styles.flag, placement]}>{children}</MovingView>;
 }
 
 function Loop({ loop, viewport, width }: InView & { loop: LoopRegion }): ReactElement {
@@ -53,7 +55,7 @@ function Loop({ loop, viewport, width }: InView & { loop: LoopRegion }): ReactEl
   });
   return (
     <>
-      <Animated.View testID="loop-region" style={[styles.region, styles.loop, region]} />
+      <MovingView testID="loop-region" style={[styles.region, styles.loop, region]} />
       <Pinned atMs={startMs} viewport={viewport} width={width}>
         <Flag color={waveformColors.loop} />
       </Pinned>
@@ -82,10 +84,10 @@ function SlipGhost({ viewport, width }: InView): ReactElement {
   });
   return (
     <>
-      <Animated.View style={[styles.region, styles.slip, region]} />
-      <Animated.View testID="slip-playhead" style={[styles.flag, ghost]}>
+      <MovingView style={[styles.region, styles.slip, region]} />
+      <MovingView testID="slip-playhead" style={[styles.flag, ghost]}>
         <Flag color={waveformColors.slip} text="SLIP" side="left" dashed />
-      </Animated.View>
+      </MovingView>
     </>
   );
 }
@@ -106,8 +108,8 @@ export function ViewMarks({ cues, loop, showsSlip, ...view }: ViewMarksProps): R
 }
 
 const styles = StyleSheet.create({
-  flag: { ...MOVING, left: -FLAG_REACH, width: 2 * FLAG_REACH },
-  region: { ...MOVING, right: 0, transformOrigin: 'left' },
+  flag: { ...ALONG_STRIP, left: -FLAG_REACH, width: 2 * FLAG_REACH },
+  region: { ...ALONG_STRIP, right: 0, transformOrigin: 'left' },
   loop: { backgroundColor: waveformColors.loopRegion },
   slip: { backgroundColor: waveformColors.slipRegion },
 });

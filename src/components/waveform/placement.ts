@@ -1,6 +1,5 @@
 import { PixelRatio, type ViewStyle } from 'react-native';
 
-import { OWN_LAYER } from '@/components/ui/own-layer';
 import type { Viewport } from '@/domain/waveform-tiles';
 
 const PIXELS_PER_DP = PixelRatio.get();
@@ -18,10 +17,9 @@ export function xInView(positionMs: number, view: Viewport, width: number): numb
 }
 
 /** For what is as tall as its strip and is moved along it by a transform. */
-export const MOVING: ViewStyle = {
+export const ALONG_STRIP: ViewStyle = {
   position: 'absolute',
   left: 0,
   top: 0,
   bottom: 0,
-  ...OWN_LAYER,
 };

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import {
   drawRow,
   planRow,
@@ -6,49 +8,59 @@ import {
   type TileSource,
   type Viewport,
 } from '@/domain/waveform-tiles';
+import { nextTask } from '@/lib/next-task';
 import { createPaced } from '@/lib/paced';
 
-export interface DrawnRow {
+interface Sheet {
   row: TileRow;
-  /** The row's tiles, and those of the row before, which may still be on screen. */
+  /** The row's tiles, and any of the row before, which may still be on screen. */
   tiles: Tile[];
 }
 
-interface TileFeed {
+export interface TileFeed {
+  /** What was last drawn on each side. */
+  sheets: StoreApi<Record<number, Sheet>>;
   setSource: (source: TileSource, width: number, settledSpanMs: number) => void;
   setView: (view: Viewport) => void;
 }
 
 /** A drag along the overview lands somewhere new on every frame. This bounds the redrawing. */
 const REST_MS = 70;
-
-const samePlace = (a: Tile, b: Tile): boolean => a.layer === b.layer && a.index === b.index;
+/** Spare tiles wait this long, since one jump or zoom is often followed by another. */
+const SPARES_AFTER_MS = 300;
 
 /** Draws a new row of tiles whenever the view or its source has moved on from the last. */
-export function createTileFeed(onDrawn: (drawn: DrawnRow) => void): TileFeed {
+export function createTileFeed(): TileFeed {
+  const sheets = createStore<Record<number, Sheet>>(() => ({}));
   let target: { source: TileSource; width: number; msPerDp: number } | null = null;
   let view: Viewport | null = null;
-  let last: DrawnRow | null = null;
+  let last: Sheet | null = null;
+  let sparesTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function draw(): Promise<void> {
+    // The call may come from within a frame, which must not wait for the drawing.
+    await nextTask();
     if (!target || !view) return;
     const { row, complete } = planRow(view, target.source.look, target.width, last?.row ?? null);
     const before = last?.tiles ?? [];
     const tiles = await drawRow(target.source, row, before);
-    const changed =
-      row.first !== last?.row.first ||
-      row.last !== last.row.last ||
-      tiles.some((tile) => !before.includes(tile));
-    if (!changed) return;
+    const onSameSheet = row.side === last?.row.side;
+    const sameReach = row.first === last?.row.first && row.last === last.row.last;
+    if (onSameSheet && sameReach && tiles.every((tile) => before.includes(tile))) return;
 
-    const leaving = before.filter((old) => !tiles.some((tile) => samePlace(tile, old)));
+    const leaving = before.filter(
+      (old) => onSameSheet && !tiles.some(({ index }) => index === old.index),
+    );
+    const inOrder = [...leaving, ...tiles].sort((one, other) => one.index - other.index);
     last = { row, tiles };
-    onDrawn({ row, tiles: [...leaving, ...tiles] });
-    if (!complete) redraw();
+    sheets.setState({ [row.side]: { row, tiles: inOrder } });
+    clearTimeout(sparesTimer);
+    if (!complete) sparesTimer = setTimeout(redraw, onSameSheet ? 0 : SPARES_AFTER_MS);
   }
   const redraw = createPaced(draw, REST_MS);
 
   return {
+    sheets,
     setSource: (source, width, settledSpanMs) => {
       const msPerDp = settledSpanMs / width;
       // A new mode brings its zoom and its look together, ahead of word from the UI thread.

@@ -7,33 +7,31 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import {
   drawnSpanMs,
   tileAt,
   viewportToShow,
-  type Tile,
   type TileRow,
   type TileSource,
   type Viewport,
 } from '@/domain/waveform-tiles';
 import { playhead } from '@/hooks/usePlayhead';
 
-import { createTileFeed, type DrawnRow } from './tile-feed';
+import { createTileFeed, type TileFeed } from './tile-feed';
 import type { Zoom } from './useZoom';
 
-interface Tiles {
-  tiles: Tile[];
-  shownRow: DerivedValue<TileRow | null>;
+export interface Tiles extends Pick<TileFeed, 'sheets'> {
+  /** A sheet sets this once its tiles are in place. */
+  shownRow: SharedValue<TileRow | null>;
   /** What is on screen. Markers follow this, not the playhead, to stay on their sound. */
   viewport: DerivedValue<Viewport>;
 }
 
-/** Keeps tiles drawn around the playhead. React renders only when the row of tiles changes. */
+/** Keeps tiles drawn around the playhead. */
 export function useTiles(source: TileSource, { spanMs, settledMs }: Zoom, width: number): Tiles {
-  const [drawn, setDrawn] = useState<DrawnRow | null>(null);
-  const [feed] = useState(() => createTileFeed(setDrawn));
+  const [feed] = useState(createTileFeed);
   useEffect(() => feed.setSource(source, width, settledMs), [feed, source, width, settledMs]);
 
   const { setView } = feed;
@@ -50,10 +48,7 @@ export function useTiles(source: TileSource, { spanMs, settledMs }: Zoom, width:
     },
   );
 
-  // New tiles mount out of sight, and the UI thread changes over to them within one frame.
   const shownRow = useSharedValue<TileRow | null>(null);
-  const row = drawn?.row ?? null;
-  useEffect(() => scheduleOnUI(() => shownRow.set(row)), [row, shownRow]);
 
   // A derived value cannot read its own last value, so this is the mapper that one is made of.
   const viewport = useSharedValue<Viewport>({ centreMs: 0, msPerDp: settledMs / width });
@@ -71,5 +66,5 @@ export function useTiles(source: TileSource, { spanMs, settledMs }: Zoom, width:
     return () => stopMapper(mapper);
   }, [viewport, spanMs, shownRow, width]);
 
-  return { tiles: drawn?.tiles ?? [], shownRow, viewport };
+  return { sheets: feed.sheets, shownRow, viewport };
 }
