@@ -34,6 +34,15 @@ test('acceptance 2: two valid files appear with durations, and a corrupt one is 
   await expectFilesToMatchRows(app);
 });
 
+test('a chosen file is never read into memory whole', async ({ app, page }) => {
+  await page.evaluate(() => {
+    window.FileReader = undefined;
+    File.prototype.arrayBuffer = undefined;
+  });
+  await app.importFiles([wav('Streamed', 3)]);
+  await expect(app.rows()).toHaveText([/Streamed/]);
+});
+
 test('tags and artwork are read from every format, whatever the file is called', async ({
   app,
 }) => {

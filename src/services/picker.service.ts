@@ -18,6 +18,8 @@ async function show(): Promise<PickedFile[]> {
     type: AUDIO_TYPES,
     multiple: true,
     copyToCacheDirectory: false,
+    // Otherwise a browser reads every chosen file into memory, whole and at once.
+    base64: false,
   });
   return (assets ?? []).map(({ name, size, uri }) => ({ name, sizeBytes: size ?? null, uri }));
 }
