@@ -70,6 +70,27 @@ test('Cancel discards everything, and Close asks first', async ({ app, page }) =
   expect(await storedArtwork(app)).toEqual(before);
 });
 
+test('the browser’s Back asks before it drops typed text', async ({ app, page }) => {
+  await app.importFiles([SONG]);
+  await app.trackAction('Song', 'Edit');
+  await field(app, 'Lyrics').fill('An hour of typing');
+  const session = await page.context().newCDPSession(page);
+  // `page.goBack` would wait for a navigation that is refused.
+  async function pressBack() {
+    const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+    await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+
+  await pressBack();
+  await app.answer('Keep editing');
+  await expect(field(app, 'Lyrics')).toHaveValue('An hour of typing');
+  await expect(page).toHaveURL(/edit$/);
+  await pressBack();
+  await app.answer('Discard');
+  await expect(field(app, 'Lyrics')).toBeHidden();
+  await expect(page).toHaveURL('/');
+});
+
 test('artwork is replaced and removed, and a broken picture changes nothing', async ({
   app,
   page,

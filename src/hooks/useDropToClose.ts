@@ -13,7 +13,7 @@ interface DropOptions {
   /** Whether the screen starts below the window and springs up. */
   rises: boolean;
   /** The screen stays if this gives false. */
-  mayClose?: (() => boolean | Promise<boolean>) | undefined;
+  mayClose?: () => Promise<boolean>;
 }
 
 export interface DropToClose {

@@ -9,7 +9,6 @@ import type { Track } from '@/domain/models';
 import { formOf, trackEditSchema, type TrackEdit } from '@/domain/track-edit';
 import { messageFor } from '@/domain/user-error';
 import { goBack } from '@/lib/go-back';
-import { askToConfirm } from '@/stores/app/dialog';
 import { libraryStore } from '@/stores/app/library';
 import { noticesStore } from '@/stores/app/notices';
 import type { ArtworkChange } from '@/stores/library.store';
@@ -20,6 +19,11 @@ import { TrackFields } from './TrackFields';
 interface EditTrackSheetProps {
   track: Track;
 }
+
+const UNSAVED = {
+  title: 'Discard changes?',
+  message: 'Your edits to this track have not been saved.',
+};
 
 const { editTrack, readLyrics } = libraryStore.getState();
 
@@ -55,21 +59,11 @@ export function EditTrackSheet({ track }: EditTrackSheetProps): ReactElement {
     if (!isSubmitting) void handleSubmit(save)();
   }
 
-  const mayClose = async (): Promise<boolean> =>
-    (!isDirty && artwork === undefined) ||
-    askToConfirm({
-      title: 'Discard changes?',
-      message: 'Your edits to this track have not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
-
   return (
     <Sheet
       title="Edit Track"
       subtitle={track.originalName}
-      mayClose={mayClose}
+      unsaved={isDirty || artwork !== undefined ? UNSAVED : null}
       footer={
         <>
           <Button label="Cancel" disabled={isSubmitting} onPress={goBack} style={styles.button} />

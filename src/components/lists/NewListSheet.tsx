@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -10,7 +10,6 @@ import type { PlaylistKind } from '@/domain/models';
 import { KIND_NAMES, type NewList, newListSchema } from '@/domain/playlist';
 import { messageFor } from '@/domain/user-error';
 import { goBack } from '@/lib/go-back';
-import { askToConfirm } from '@/stores/app/dialog';
 import { noticesStore } from '@/stores/app/notices';
 import { playlistsStore, usePlaylists } from '@/stores/app/playlists';
 
@@ -22,7 +21,7 @@ interface NewListSheetProps {
 
 export function NewListSheet({ kind, trackId }: NewListSheetProps): ReactElement {
   const lists = usePlaylists((state) => state.lists);
-  const { control, formState, getValues, handleSubmit, setError } = useForm<NewList>({
+  const { control, formState, handleSubmit, setError } = useForm<NewList>({
     defaultValues: { kind, name: '' },
     resolver: zodResolver(newListSchema(lists)),
   });
@@ -37,20 +36,16 @@ export function NewListSheet({ kind, trackId }: NewListSheetProps): ReactElement
     goBack();
   });
 
-  const mayClose = (): boolean | Promise<boolean> =>
-    getValues('name').trim() === '' ||
-    askToConfirm({
-      title: `Discard this ${KIND_NAMES[kind]}?`,
-      message: 'It has not been created yet.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
+  const isNamed = useWatch({ control, name: 'name' }).trim() !== '';
+  const unsaved = {
+    title: `Discard this ${KIND_NAMES[kind]}?`,
+    message: 'It has not been created yet.',
+  };
 
   return (
     <Sheet
       title={`New ${KIND_NAMES[kind]}`}
-      mayClose={mayClose}
+      unsaved={isNamed ? unsaved : null}
       footer={
         <Button
           label="Create"

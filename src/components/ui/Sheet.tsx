@@ -8,13 +8,17 @@ import {
   View,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDropToClose } from '@/hooks/useDropToClose';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { askToConfirm } from '@/stores/app/dialog';
+import type { Question } from '@/stores/dialog.store';
 import { colors, radii, space } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { MovingView } from './MovingView';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -28,11 +32,13 @@ interface SheetProps {
   footer?: ReactNode;
   /** The sheet takes its full height and the content does its own scrolling, as a list does. */
   fill?: boolean;
-  /** Asked when the user closes it. The sheet stays if this gives false. */
-  mayClose?: () => boolean | Promise<boolean>;
+  /** While the sheet holds unsaved work, what to ask before it is closed. */
+  unsaved?: Pick<Question, 'title' | 'message'> | null;
   testID?: string;
   children: ReactNode;
 }
+
+const DISCARD = { confirmLabel: 'Discard', cancelLabel: 'Keep editing', destructive: true };
 
 /** The whole of a sheet's route. To close it from code, call `goBack`. */
 export function Sheet({
@@ -42,13 +48,16 @@ export function Sheet({
   action,
   footer,
   fill = false,
-  mayClose,
+  unsaved,
   testID,
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const mayClose = async (): Promise<boolean> =>
+    !unsaved || askToConfirm({ ...unsaved, ...DISCARD });
   const { drop, close, pullDown } = useDropToClose({ rises: true, mayClose });
+  useLeaveGuard(unsaved ? close : null);
   const fade = useAnimatedStyle(() => ({ opacity: 1 - drop.get() / height }));
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
@@ -57,10 +66,10 @@ export function Sheet({
       behavior="padding"
       style={[styles.screen, { paddingTop: insets.top + space.xxl }]}
     >
-      <Animated.View style={[styles.scrim, fade]}>
+      <MovingView style={[styles.scrim, fade]}>
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.fill} />
-      </Animated.View>
-      <Animated.View
+      </MovingView>
+      <MovingView
         role="dialog"
         aria-modal
         aria-label={title}
@@ -105,7 +114,7 @@ export function Sheet({
           </ScrollView>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
+      </MovingView>
     </KeyboardAvoidingView>
   );
 }
