@@ -5,6 +5,7 @@ import { synthesise, tone } from '../../../scripts/lib/synth-music';
 import { sharpness, toDb } from '../lab/fidelity';
 import { at, hear, OUTPUT_RATE, playFrom, spin } from '../lab/studio';
 import { COLOR_KINDS } from '../src/types';
+import { createLiveDeck } from './support/live-deck';
 import { bass, CLICK, hiss, largestDifference, peak } from './support/sounds';
 
 const BANDS_HZ = [70, 800, 8000];
@@ -139,4 +140,17 @@ test('a sound pad plays over the music and while paused, and can be fired again 
     '0.3',
   ]);
   expect(sharpness(heard)).toBeLessThan(CLICK);
+});
+
+test('a sound pad that failed to open is tried again, and the others are not', async () => {
+  const opened = [];
+  const { engine, advance } = await createLiveDeck((uri) => {
+    if (opened.push(uri) === 1) throw new Error('Busy');
+    return tone({ hz: 150, seconds: 0.4, gain: 0.3, sampleRate: OUTPUT_RATE });
+  });
+  await expect(engine.prepareSfx()).rejects.toThrow('Busy');
+  await engine.prepareSfx();
+  expect(opened.slice(6)).toEqual([opened[0]]);
+  engine.fireSfx('horn');
+  expect(amplitudeAt(advance(200), 150)).toBeCloseTo(0.3, 1);
 });

@@ -3,14 +3,14 @@ import type { EngineHost } from './host';
 import { createPositionFeed } from './position-feed';
 import { COMMAND, type Source } from './protocol';
 import { createTrackSlots } from './track-slots';
-import { COLOR_KINDS, SFX_IDS, type DeckEngine } from './types';
+import { COLOR_KINDS, SFX_IDS, type DeckEngine, type SfxId } from './types';
 
 /** The one `DeckEngine`, for every host. */
 export function createDeckEngine(host: EngineHost): DeckEngine {
   const { send } = host;
   const feed = createPositionFeed(host);
   let lastSourceId = 0;
-  let sfxOpened: Promise<unknown> | null = null;
+  const sfxOpenings = new Map<SfxId, Promise<void>>();
 
   async function open(uri: string): Promise<Source> {
     const id = ++lastSourceId;
@@ -18,14 +18,17 @@ export function createDeckEngine(host: EngineHost): DeckEngine {
     return { id, sampleRate, frames };
   }
 
+  async function openSfx(sfx: SfxId): Promise<void> {
+    const { id, sampleRate, frames } = await open(await host.sfxUri(sfx));
+    send([COMMAND.addSfx, id, sampleRate, frames, SFX_IDS.indexOf(sfx)]);
+  }
+
   async function prepareSfx(): Promise<void> {
-    sfxOpened ??= Promise.all(
-      SFX_IDS.map(async (sfx, index) => {
-        const { id, sampleRate, frames } = await open(await host.sfxUri(sfx));
-        send([COMMAND.addSfx, id, sampleRate, frames, index]);
-      }),
-    );
-    await sfxOpened;
+    for (const sfx of SFX_IDS) {
+      // One that is open stays so, and one that failed is tried again.
+      sfxOpenings.set(sfx, sfxOpenings.get(sfx)?.catch(() => openSfx(sfx)) ?? openSfx(sfx));
+    }
+    await Promise.all(sfxOpenings.values());
   }
 
   return {

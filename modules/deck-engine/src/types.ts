@@ -104,7 +104,7 @@ export interface DeckEngine extends DeckGestures {
   /** A loop that lies ahead is played into; from past its end, play goes back into it. */
   startLoop(startMs: number, endMs: number): void;
   stopLoop(): void;
-  /** Opens the one-shots. `fireSfx` is silent until this has resolved. */
+  /** Opens the one-shots that are not open yet. `fireSfx` is silent until this has resolved. */
   prepareSfx(): Promise<void>;
   fireSfx(id: SfxId): void;
   /** The latest position reported. */
