@@ -1,4 +1,5 @@
 import { App, expect, test } from './support/app';
+import { scan } from './support/scan';
 import { rewriteDatabase } from './support/storage';
 import { toneFile } from './support/tone-files';
 
@@ -7,7 +8,7 @@ test('a second tab waits, and carries on when the first closes', async ({ app, p
   await app.importFiles([toneFile({ title: 'Kept', seconds: 2 })]);
   const second = new App(await context.newPage());
   await second.page.goto('/');
-  await expect(second.page.getByText('open in another tab')).toBeVisible();
+  await scan('another tab', second.page.getByText('open in another tab'));
   await page.close();
   await expect(second.rows('Kept')).toBeVisible();
 });
@@ -18,7 +19,7 @@ test('a library from a newer version is refused and left as it is', async ({ app
   await rewriteDatabase(page, 'PRAGMA user_version = 999');
   const files = await app.storedFiles();
   await page.goto('/');
-  await expect(page.getByText('saved by a newer version')).toBeVisible();
+  await scan('a refused library', page.getByText('saved by a newer version'));
   expect(await app.query('PRAGMA user_version')).toEqual([{ user_version: 999 }]);
   expect(await app.storedFiles()).toEqual(files);
 });
@@ -38,7 +39,7 @@ test('a screen that fails gives way to a recovery screen, and the rest still wor
     window.repair = () => (prototype.toPrecision = toPrecision);
   });
   await app.openTab('Settings');
-  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await scan('recovery', page.getByText('Something went wrong'));
   await page.evaluate(() => void window.repair());
   await app.button('Try again').tap();
   await expect(page.getByText('Storage used')).toBeVisible();
