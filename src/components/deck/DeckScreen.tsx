@@ -1,13 +1,14 @@
 import { audioPlatform } from '@deck-engine/index';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PlayerWash } from '@/components/track/PlayerWash';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { MovingView } from '@/components/ui/MovingView';
 import { MIN_DECK_HEIGHT } from '@/domain/deck-layout';
 import { useDropToClose } from '@/hooks/useDropToClose';
 import { useSpaceKey } from '@/hooks/useSpaceKey';
@@ -64,7 +65,7 @@ export function DeckScreen(): ReactElement {
   };
 
   return (
-    <Animated.View
+    <MovingView
       role="dialog"
       aria-modal
       aria-label="Deck"
@@ -82,7 +83,7 @@ export function DeckScreen(): ReactElement {
       <View style={styles.screen} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
         {renderContent()}
       </View>
-    </Animated.View>
+    </MovingView>
   );
 }
 

@@ -8,11 +8,11 @@ interface ListCellProps extends ViewProps {
 
 const indexes = new WeakMap<Element, number>();
 
-/** Works outwards from one cell that stays put, since moving an element takes its focus away. */
+/** Works outwards from one cell that stays put: moving the keyboard's would take its focus away. */
 function putInOrder(list: Element): void {
   const indexOf = (cell: Element): number => indexes.get(cell) ?? 0;
   const cells = [...list.children].sort((first, second) => indexOf(first) - indexOf(second));
-  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
+  const focused = cells.findIndex((cell) => cell.querySelector(':focus-visible'));
   const fixed = focused >= 0 ? focused : cells.length >> 1;
   cells.slice(fixed).reduce((above, cell) => {
     if (above.nextElementSibling !== cell) above.after(cell);

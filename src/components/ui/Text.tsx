@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { colors, typography } from '@/theme';
 
@@ -12,6 +12,8 @@ export interface TextProps extends NativeTextProps {
 /** Text follows the system's size up to here, which rows and the Deck's bands can still hold. */
 export const MAX_FONT_SCALE = 1.35;
 
+const variants = StyleSheet.create(typography);
+
 export function Text({
   variant = 'body',
   color = colors.text,
@@ -21,7 +23,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typography[variant], { color }, style]}
+      style={[variants[variant], { color }, style]}
       {...rest}
     />
   );
