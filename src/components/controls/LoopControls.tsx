@@ -53,7 +53,7 @@ export function LoopControls({ tall }: TabProps): ReactElement {
         key={count}
         label={`Loop ${count} ${unit}${hasBpm ? '' : ', needs a BPM'}`}
         text={`${count}`}
-        caption={unit}
+        caption={hasBpm ? unit : 'no BPM'}
         active={activeLoop?.beats === count}
         disabled={!hasBpm}
         onPressIn={() => controls.loopBeats(count, playhead.positionMs.get())}
