@@ -1,4 +1,5 @@
+/** Where the two limits cross, `min` wins. */
 export function clamp(value: number, min: number, max: number): number {
   'worklet';
-  return Math.min(max, Math.max(min, value));
+  return Math.max(min, Math.min(max, value));
 }

@@ -2,6 +2,7 @@
  * Turns the engine's reports, which come unevenly and ahead of the sound, into a position for
  * every frame. All of it runs on the UI thread.
  */
+import { clamp } from './clamp';
 
 /** The part of an engine report that the picture needs. */
 export interface PlayheadReport {
@@ -56,7 +57,7 @@ function runOn(positionMs: number, byMs: number, loop: PlayheadReport['loop']): 
 function coastedMs(report: PlayheadReport, atMs: number): number {
   'worklet';
   const limitMs = report.motion === 'held' ? HAND_COAST_MS : MOTOR_COAST_MS;
-  return Math.min(limitMs, Math.max(0, atMs - report.heardAtMs));
+  return clamp(atMs - report.heardAtMs, 0, limitMs);
 }
 
 function project(report: PlayheadReport, atMs: number): number {

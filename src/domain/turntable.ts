@@ -1,3 +1,4 @@
+import { clamp } from './clamp';
 import type { Point } from './touch';
 
 /** One turn at 33⅓ rpm. */
@@ -22,7 +23,7 @@ function nearestApproachSquared(from: Point, to: Point): number {
   const dy = to.y - from.y;
   const lengthSquared = dx * dx + dy * dy;
   const along = lengthSquared === 0 ? 0 : -(from.x * dx + from.y * dy) / lengthSquared;
-  const share = Math.min(1, Math.max(0, along));
+  const share = clamp(along, 0, 1);
   return (from.x + share * dx) ** 2 + (from.y + share * dy) ** 2;
 }
 

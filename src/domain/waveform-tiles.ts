@@ -4,6 +4,7 @@
  * a jump or a zoom it is drawn on the hidden one, and the two change places within a frame.
  */
 import { beatsBetween, type BeatGrid } from './beat-grid';
+import { clamp } from './clamp';
 import type { TrackWaveform } from './waveform-detail';
 import {
   bandPaths,
@@ -142,7 +143,7 @@ function tileColumns(index: number, msPerDp: number, durationMs: number): Column
 
 function editionOf({ waveform, grid, ...source }: TileSource, columns: Columns): string {
   const { firstPoint, pointCount } = pointsForColumns(columns);
-  const ready = Math.min(pointCount, Math.max(0, (waveform?.readyPoints ?? 0) - firstPoint));
+  const ready = clamp((waveform?.readyPoints ?? 0) - firstPoint, 0, pointCount);
   const parts = [ready, waveform?.fullLevel, grid?.firstBeatMs, grid?.beatMs];
   return [...parts, ...Object.values(source), columns.columnMs].join();
 }

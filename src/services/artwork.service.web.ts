@@ -36,7 +36,7 @@ export async function makeArtwork(picture: Uint8Array): Promise<Uint8Array> {
     throw new UserError(`The picture is larger than ${MAX_PICTURE_MEGAPIXELS} megapixels`);
   }
   const scale = Math.min(1, ARTWORK_SIDE_PX / Math.max(width, height));
-  // This decodes and scales off the main thread, which expo-image-manipulator does not.
+  // This decodes off the main thread, which expo-image-manipulator does not.
   const bitmap = await createImageBitmap(source, {
     resizeWidth: Math.max(1, Math.round(width * scale)),
     resizeHeight: Math.max(1, Math.round(height * scale)),

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import { TRACK_BODY } from '@/components/track/track-body';
 import { TrackArtwork } from '@/components/track/TrackArtwork';
 import { IconButton } from '@/components/ui/IconButton';
 import { MovingView } from '@/components/ui/MovingView';
@@ -94,14 +95,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.floating,
     boxShadow: shadows.floating,
   },
-  body: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.sm + space.xxs,
-  },
+  body: TRACK_BODY,
   fill: { flex: 1 },
   dot: {
     position: 'absolute',

@@ -1,15 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchBox } from '@/components/library/SearchBox';
 import { TrackRow } from '@/components/track/TrackRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListCell } from '@/components/ui/ListCell';
 import { Sheet } from '@/components/ui/Sheet';
-import { searchTracks, sortTracks } from '@/domain/library-view';
+import type { Sort } from '@/domain/library-view';
 import type { Track } from '@/domain/models';
 import type { TrackList } from '@/domain/playlist';
+import { useLibraryView } from '@/hooks/useLibraryView';
 import { countTracks } from '@/lib/words';
 import { useLibrary } from '@/stores/app/library';
 import { playlistsStore } from '@/stores/app/playlists';
@@ -19,14 +21,15 @@ interface AddTracksSheetProps {
   list: TrackList;
 }
 
+const BY_TITLE: Sort = { field: 'title', descending: false };
+
 const { addTrack, removeEntry } = playlistsStore.getState();
 
 /** The Library as a checklist: a tap adds a track to the list, and another takes it out again. */
 export function AddTracksSheet({ list }: AddTracksSheetProps): ReactElement {
   const tracks = useLibrary((library) => library.tracks);
   const [query, setQuery] = useState('');
-  const sorted = useMemo(() => sortTracks(tracks, { field: 'title', descending: false }), [tracks]);
-  const shown = useMemo(() => searchTracks(sorted, query), [sorted, query]);
+  const shown = useLibraryView(tracks, BY_TITLE, query);
   const entryIds = new Map(list.entries.map((entry) => [entry.trackId, entry.id]));
 
   function renderRow(track: Track): ReactElement {
@@ -65,6 +68,7 @@ export function AddTracksSheet({ list }: AddTracksSheetProps): ReactElement {
         data={shown}
         keyExtractor={(track) => track.id}
         renderItem={({ item }) => renderRow(item)}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="always"
         ListEmptyComponent={
           tracks.length === 0 ? (

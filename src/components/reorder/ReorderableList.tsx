@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedScrollHandler } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clamp } from '@/domain/clamp';
 import { sizes } from '@/theme';
 
 import { ReorderableRow, type RowActions } from './ReorderableRow';
@@ -71,7 +72,7 @@ export function ReorderableList<Item extends { id: string }>({
         if (toIndex < 0 || toIndex >= rowCount) return;
         onMove(id, toIndex);
         const [lowest, highest] = [(toIndex + 1) * PITCH - viewHeight, toIndex * PITCH];
-        const y = Math.min(highest, Math.max(scrollY.get(), lowest));
+        const y = clamp(scrollY.get(), lowest, highest);
         scroller.current?.scrollTo({ y, animated: false });
       },
       remove: onRemove,
@@ -80,7 +81,7 @@ export function ReorderableList<Item extends { id: string }>({
   );
 
   const shownCount = Math.ceil(viewHeight / PITCH) + 2 * spareRows;
-  const first = Math.max(0, Math.min(topIndex - spareRows, rowCount - shownCount));
+  const first = clamp(topIndex - spareRows, 0, rowCount - shownCount);
   const shown = Array.from({ length: shownCount }, (_, offset) => first + offset);
   if (fromIndex >= 0 && fromIndex < first) shown.unshift(fromIndex);
   if (fromIndex >= first + shownCount) shown.push(fromIndex);

@@ -4,6 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clamp } from '@/domain/clamp';
 import { displacedIndex } from '@/domain/reorder';
 import { haptic } from '@/lib/haptics';
 import { colors, durationsMs, radii, shadows, sizes } from '@/theme';
@@ -64,7 +65,7 @@ export const ReorderableRow = memo(function ReorderableRow({
     .onEnd((_event, completed) => {
       // From the finger's last move, which `toIndex` follows only on the next frame.
       const landing = Math.round((scrollY.get() + visibleTop.get()) / PITCH);
-      const within = Math.max(0, Math.min(landing, rowCount - 1));
+      const within = clamp(landing, 0, rowCount - 1);
       scheduleOnRN(drop, id, completed && within !== index ? within : null);
     });
 

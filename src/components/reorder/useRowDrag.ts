@@ -11,6 +11,7 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 
+import { clamp } from '@/domain/clamp';
 import { sizes } from '@/theme';
 
 const PITCH = sizes.trackRowPitch;
@@ -47,7 +48,7 @@ export function useRowDrag({
   const scrollY = useSharedValue(0);
   const visibleTop = useSharedValue(0);
   const top = useDerivedValue(() =>
-    Math.max(0, Math.min(scrollY.get() + visibleTop.get(), (rowCount - 1) * PITCH)),
+    clamp(scrollY.get() + visibleTop.get(), 0, (rowCount - 1) * PITCH),
   );
   const toIndex = useDerivedValue(() => Math.round(top.get() / PITCH));
 
@@ -60,7 +61,7 @@ export function useRowDrag({
       const frameMs = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS);
       const step = (intoTop + intoBottom) * SCROLL_PER_MS_PER_DP * frameMs;
       if (step === 0) return;
-      scrollY.set(Math.max(0, Math.min(scrollY.get() + step, rowCount * PITCH - viewHeight)));
+      scrollY.set(clamp(scrollY.get() + step, 0, rowCount * PITCH - viewHeight));
       scrollTo(scroller, 0, scrollY.get(), false);
     },
     [rowCount, scroller, scrollY, viewHeight, visibleTop],

@@ -10,6 +10,7 @@ import { artistName } from '@/lib/words';
 import { formatTime } from '@/lib/time';
 import { colors, radii, sizes, space } from '@/theme';
 
+import { TRACK_BODY } from './track-body';
 import { TrackArtwork } from './TrackArtwork';
 import { TrackFigures } from './TrackFigures';
 
@@ -104,14 +105,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   current: { borderColor: colors.activeOutline, backgroundColor: colors.cardCurrent },
-  body: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.sm + space.xxs,
-  },
+  body: TRACK_BODY,
   bodyAlone: { paddingRight: space.lg },
   words: { flex: 1, gap: space.xs },
   details: { flexDirection: 'row' },

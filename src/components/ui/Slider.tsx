@@ -9,6 +9,7 @@ import {
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { clamp } from '@/domain/clamp';
+import { onStep } from '@/domain/knob';
 import { colors, radii, shadows, sizes } from '@/theme';
 
 import { adjustableProps } from './adjustable';
@@ -48,8 +49,7 @@ export function Slider({
   const [held, setHeld] = useState(false);
 
   const change = (wanted: number): void => {
-    const stepped = Number((min + Math.round((wanted - min) / step) * step).toFixed(6));
-    const next = clamp(stepped, min, max);
+    const next = clamp(onStep(wanted, step), min, max);
     if (next !== value) onChange(next);
   };
   const follow = ({ x }: { x: number }): void =>

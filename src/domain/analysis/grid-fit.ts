@@ -2,6 +2,7 @@
  * Fits a constant grid by folding the onsets into one beat. At the true tempo they pile up
  * sharply, and the tallest pile is the beat.
  */
+import { clamp } from '../clamp';
 import { addAt, BIN_MS, densityAt } from './histogram';
 import type { Onset } from './onsets';
 import type { Work } from './sliced-work';
@@ -65,7 +66,7 @@ export function* refineTempo(onsets: Onset[], roughBpm: number): Work<number> {
   let bpm = roughBpm;
   let reachBpm = roughBpm * SEARCH_SHARE;
   for (let spanMs = FIRST_SEARCH_SPAN_MS; ; spanMs *= SPAN_GROWTH) {
-    const heardMs = Math.max(LEAST_SEARCH_SPAN_MS, Math.min(spanMs, lastMs));
+    const heardMs = clamp(lastMs, LEAST_SEARCH_SPAN_MS, spanMs);
     const stepBpm = (bpm * CANDIDATE_DRIFT_MS) / heardMs;
     let best = { bpm, sharpness: 0 };
     for (let candidate = bpm - reachBpm; candidate <= bpm + reachBpm; candidate += stepBpm) {
