@@ -31,8 +31,9 @@ export interface LibraryState {
   /** In the order they were added. A track is a new object whenever any part of it changes. */
   tracks: readonly Track[];
   byId: ReadonlyMap<string, Track>;
-  /** Reads the library, and clears away what an interrupted import, edit or delete left. */
   load: () => Promise<void>;
+  /** After `load` and before any import: removes what an interrupted change left behind. */
+  clearStrays: () => Promise<void>;
   readLyrics: (id: string) => Promise<string | null>;
   readPeaks: (id: string) => Promise<Float32Array | null>;
   /** The path for a new audio file. Unless a track takes it, the next start removes the file. */
@@ -63,7 +64,7 @@ interface LibraryDeps {
 
 /**
  * The database decides what exists. A file is written before the row that names it and removed
- * after, so a stop at any point leaves at worst a file with no row, which `load` clears away.
+ * after, so a stop at any point leaves at worst a file with no row, for `clearStrays`.
  */
 export function createLibraryStore({ repository, files, reportError }: LibraryDeps): LibraryStore {
   const serial = createSerial();
@@ -127,11 +128,10 @@ export function createLibraryStore({ repository, files, reportError }: LibraryDe
       tracks: [],
       byId: new Map(),
 
-      async load() {
-        show(await repository.list());
-        // The Library shows meanwhile. New files wait their turn, so none is taken for a stray.
-        serial(sweep).catch(console.warn);
-      },
+      load: async () => show(await repository.list()),
+
+      // New files wait their turn, so none is taken for a stray.
+      clearStrays: () => serial(sweep).catch(console.warn),
 
       readLyrics: (id) => repository.readLyrics(id),
 

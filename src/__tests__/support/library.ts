@@ -43,7 +43,6 @@ export async function createTestLibrary(
   const reportError = (message: string) => errors.push(message);
   const library = createLibraryStore({ repository, files, reportError });
   await library.getState().load();
-  // Any change waits for the clean-up that loading starts.
-  await library.getState().countPlay('no such track');
+  await library.getState().clearStrays();
   return { library, database, files, repository, errors };
 }

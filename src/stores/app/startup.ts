@@ -16,8 +16,10 @@ const { store, start } = createStartup({
   loadLibrary: () => Promise.all([libraryStore.getState().load(), settingsStore.getState().load()]),
   async resume() {
     await Promise.all([playerStore.getState().load(), playlistsStore.getState().load()]);
-    // Last, so that the restored track is the first to be analysed.
+    // After the player, so that the restored track is the first to be analysed.
     await analysisStore.getState().load();
+    // The Library shows meanwhile: looking over 10,000 files would double the start.
+    void libraryStore.getState().clearStrays();
   },
 });
 
