@@ -57,8 +57,9 @@ export const OverviewPicture = memo(function OverviewPicture({
     const slipMs = playhead.slipMs.get();
     return slipMs === null ? null : xAt(slipMs, durationMs, width);
   });
+  const windowDp = useDerivedValue(() => toPixel((spanMs.get() / durationMs) * width));
   const follow = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }] }));
-  const zoom = useAnimatedStyle(() => ({ transform: [{ scaleX: spanMs.get() / durationMs }] }));
+  const zoom = useAnimatedStyle(() => ({ transform: [{ scaleX: windowDp.get() / width }] }));
   const slip = useAnimatedStyle(() => ({
     opacity: slipX.get() === null ? 0 : 1,
     transform: [{ translateX: slipX.get() ?? 0 }],

@@ -27,7 +27,7 @@ export interface TileFeed {
 /** A drag along the overview lands somewhere new on every frame. This bounds the redrawing. */
 const REST_MS = 70;
 /** Spare tiles wait this long, since one jump or zoom is often followed by another. */
-const SPARES_AFTER_MS = 300;
+const SPARES_AFTER_MS = 600;
 
 /** Draws a new row of tiles whenever the view or its source has moved on from the last. */
 export function createTileFeed(): TileFeed {
