@@ -44,12 +44,14 @@ export function SettingsRow({
         ) : null}
         {control}
       </View>
-      {children}
+      {children ? <View style={styles.under}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  // A slider's touch area is mostly air, which counts towards the gap after it.
+  under: { marginBottom: -space.md },
   words: { flex: 1, gap: space.xxs },
 });

@@ -25,5 +25,5 @@ export function SettingsSection({ title, children }: SettingsSectionProps): Reac
 const styles = StyleSheet.create({
   section: { gap: space.sm },
   title: { marginLeft: space.xs },
-  rows: { gap: space.lg },
+  rows: { gap: space.xl },
 });
