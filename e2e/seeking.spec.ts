@@ -142,6 +142,16 @@ test('the overview jumps, shows the time, slows off the card and can be undone',
   expect(await playedFromSec(app)).toBeCloseTo(50.4, 0);
 });
 
+test('a pinch that misses the waveform does not zoom the page', async ({ app, page }) => {
+  await openRising(app);
+  const { x, y } = await app.fingers.down(page.getByTestId('elapsed-time'));
+  await app.fingers.down({ x: x + 40, y }, 1);
+  await app.fingers.move({ x: x + 300, y }, { finger: 1, steps: 12 });
+  await app.fingers.up(1);
+  await app.fingers.up();
+  expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
+});
+
 test('a drag never skips a track under the finger, nor seeks the next one', async ({
   app,
   page,

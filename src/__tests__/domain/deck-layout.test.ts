@@ -25,6 +25,11 @@ describe("the Deck's layout", () => {
     }
   });
 
+  it('leaves the waveform card 174 dp on the smallest screen', () => {
+    for (const room of ROOMS)
+      expect(deckLayout(room, 'seek', true).card).toBeGreaterThanOrEqual(174);
+  });
+
   it('keeps the waveform card in place when the mode changes', () => {
     for (const room of ROOMS) {
       const { summary, gap, card } = deckLayout(room, 'seek', true);

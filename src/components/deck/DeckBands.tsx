@@ -47,7 +47,8 @@ export function DeckBands({ track, width, height, closing }: DeckBandsProps): Re
           <DeckSummary
             track={track}
             height={layout.summary}
-            form={onTurntable ? 'line' : layout.roomy ? 'large' : 'small'}
+            form={layout.summaryForm}
+            showsArtwork={!onTurntable}
           />
         </View>
       </GestureDetector>
@@ -88,7 +89,8 @@ export function DeckBands({ track, width, height, closing }: DeckBandsProps): Re
 }
 
 const styles = StyleSheet.create({
-  bands: { alignSelf: 'center', userSelect: 'none' },
+  // Two fingers are usual here, and a browser must not take them to zoom the page.
+  bands: { alignSelf: 'center', userSelect: 'none', touchAction: 'pan-y' },
   turntable: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   padColumn: { flex: 1 },
 });

@@ -2,32 +2,35 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import type { SummaryForm } from '@/domain/deck-layout';
 import type { Track } from '@/domain/models';
 import { artistName } from '@/lib/words';
 import { colors, glow, radii, space } from '@/theme';
 import { trackColors } from '@/theme/track-colors';
 
 import { DeckArtwork } from './DeckArtwork';
-import { Readouts, type SummaryForm } from './Readouts';
+import { Readouts } from './Readouts';
 
 interface DeckSummaryProps {
   track: Track;
   height: number;
   form: SummaryForm;
+  showsArtwork: boolean;
 }
 
 /** The artwork's frame: its padding and its outline. */
 const FRAME = space.xs + 1;
+const FRAME_RADII = { large: radii.card, small: radii.lg, line: radii.md };
 
-/** Artwork, title, artist, tempo and key. As one line it leaves the artwork to the turntable. */
-export function DeckSummary({ track, height, form }: DeckSummaryProps): ReactElement {
+/** Artwork, title, artist, tempo and key. */
+export function DeckSummary({ track, height, form, showsArtwork }: DeckSummaryProps): ReactElement {
   const large = form === 'large';
-  const radius = large ? radii.card : radii.lg;
+  const radius = FRAME_RADII[form];
   // The band's height is fixed, and only the large one has room for larger text.
   const maxFontSizeMultiplier = large ? 1.15 : 1.05;
   return (
     <View style={styles.summary}>
-      {form !== 'line' && (
+      {showsArtwork && (
         <View
           style={[
             styles.frame,

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import type { SummaryForm } from '@/domain/deck-layout';
 import { deckBpm, deckKey } from '@/domain/deck-state';
 import type { Track } from '@/domain/models';
 import { signed } from '@/lib/signed';
 import { usePlayer } from '@/stores/app/player';
 import { colors, iconSizes, radii, space, tint } from '@/theme';
 import { keyColor } from '@/theme/track-colors';
-
-export type SummaryForm = 'large' | 'small' | 'line';
 
 interface ReadoutsProps {
   track: Track;
