@@ -6,7 +6,7 @@ const MINIAUDIO = 'audioapi/libs/miniaudio/miniaudio.h';
 /** The file readers and the feature pass, on the same miniaudio that phones link. */
 export const READER_WASM: WasmTarget = {
   name: 'reader',
-  sources: /^(decode\/|core\/analysis\/|wasm\/reader-)/,
+  sources: /^(decode\/|core\/(analysis\/|dsp\/Lanes)|wasm\/reader-)/,
   libraries: {
     [MINIAUDIO]: projectPath('node_modules/react-native-audio-api/common/cpp', MINIAUDIO),
   },

@@ -4,8 +4,8 @@
 #include <cstdint>
 #include <vector>
 
+#include "../dsp/Lanes.h"
 #include "BandSplitter.h"
-#include "Lanes.h"
 
 namespace deck {
 

@@ -3,8 +3,8 @@
 #include <algorithm>
 #include <cmath>
 
+#include "../dsp/Lanes.h"
 #include "Downmixer.h"
-#include "Lanes.h"
 
 namespace deck {
 namespace {

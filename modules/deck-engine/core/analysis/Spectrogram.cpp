@@ -3,7 +3,7 @@
 #include <cmath>
 #include <numbers>
 
-#include "Lanes.h"
+#include "../dsp/Lanes.h"
 
 namespace deck {
 

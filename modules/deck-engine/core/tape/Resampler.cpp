@@ -3,39 +3,27 @@
 #include <algorithm>
 #include <array>
 #include <cmath>
-#include <cstring>
+
+#include "../dsp/Lanes.h"
 
 namespace deck {
 namespace {
-
-// Four floats at once, as NEON, SSE or wasm SIMD. Every build then adds in the same order.
-using TapLanes = float __attribute__((vector_size(16)));
-
-TapLanes loadTaps(const float* from) {
-  TapLanes lanes;
-  std::memcpy(&lanes, from, sizeof lanes);
-  return lanes;
-}
-
-float sumOfTaps(TapLanes lanes) {
-  return (lanes[0] + lanes[1]) + (lanes[2] + lanes[3]);
-}
 
 void convolveFrame(const SincKernels::Kernel& kernel, double fraction, const Stereo& in,
                    const Stereo& out) {
   const int phase = std::min(static_cast<int>(fraction * kernel.phases), kernel.phases - 1);
   const auto blend = static_cast<float>(fraction * kernel.phases - phase);
   const float* row = kernel.rows.data() + phase * kernel.taps;
-  TapLanes left{};
-  TapLanes right{};
-  for (int tap = 0; tap < kernel.taps; tap += 4) {
-    const TapLanes below = loadTaps(row + tap);
-    const TapLanes weights = below + blend * (loadTaps(row + kernel.taps + tap) - below);
-    left += weights * loadTaps(in.left + tap);
-    right += weights * loadTaps(in.right + tap);
+  Lanes left{};
+  Lanes right{};
+  for (int tap = 0; tap < kernel.taps; tap += kLaneCount) {
+    const Lanes below = loadLanes(row + tap);
+    const Lanes weights = below + blend * (loadLanes(row + kernel.taps + tap) - below);
+    left += weights * loadLanes(in.left + tap);
+    right += weights * loadLanes(in.right + tap);
   }
-  *out.left = sumOfTaps(left);
-  *out.right = sumOfTaps(right);
+  *out.left = sumOfLanes(left);
+  *out.right = sumOfLanes(right);
 }
 
 }  // namespace

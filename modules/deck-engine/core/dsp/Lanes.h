@@ -4,7 +4,8 @@
 
 namespace deck {
 
-// Four floats worked on at once. Clang and GCC turn this into NEON, SSE or WebAssembly SIMD.
+// Four floats worked on at once. Clang and GCC turn this into NEON, SSE or WebAssembly SIMD,
+// and every build adds them in the same order.
 constexpr int kLaneCount = 4;
 using Lanes = float __attribute__((vector_size(kLaneCount * sizeof(float))));
 
@@ -21,7 +22,7 @@ inline Lanes greaterLanes(Lanes first, Lanes second) {
   return first < second ? second : first;
 }
 inline float sumOfLanes(Lanes lanes) {
-  return lanes[0] + lanes[1] + lanes[2] + lanes[3];
+  return (lanes[0] + lanes[1]) + (lanes[2] + lanes[3]);
 }
 
 }  // namespace deck
