@@ -77,6 +77,19 @@ test('pulling the title down closes the Deck, and pulling the record does not', 
   await expect(deck(page)).toBeHidden();
 });
 
+test('the Library is left undrawn under the Deck, until a pull shows it', async ({ app, page }) => {
+  const isDrawn = () =>
+    app
+      .rows()
+      .first()
+      .evaluate((row) => row.checkVisibility());
+  await openDeck(app);
+  await expect.poll(isDrawn).toBe(false);
+  const { x, y } = await app.fingers.down(deck(page).getByRole('heading'));
+  await app.fingers.move({ x, y: y + 100 }, { steps: 10 });
+  await expect.poll(isDrawn).toBe(true);
+});
+
 test('a Deck with nothing to play leads to the Library', async ({ app, page }) => {
   await app.open('/deck');
   await expect(page.getByText('Nothing is playing')).toBeVisible();

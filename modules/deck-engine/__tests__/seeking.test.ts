@@ -140,3 +140,21 @@ test('a drag does not click, and is silent while paused', async () => {
   expect(sharpness(playing)).toBeLessThan(CLICK);
   expect(peak(await hear(bass(), { durationMs: 1000, calls }))).toBe(0);
 });
+
+test('steady play wakes the app seldom, and a scratch on every frame', async () => {
+  const { engine, advance } = await createLiveDeck(() => bass());
+  let reports = 0;
+  const reportsInASecond = () => {
+    advance(100);
+    reports = 0;
+    advance(1000);
+    return reports;
+  };
+  engine.onPosition(() => reports++);
+  await engine.load('track');
+  engine.play();
+  expect(reportsInASecond()).toBeLessThan(20);
+  engine.beginScratch(0);
+  engine.scratch(1);
+  expect(reportsInASecond()).toBeGreaterThanOrEqual(60);
+});
