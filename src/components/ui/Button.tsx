@@ -9,8 +9,6 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
-  /** What is written on it, where that is shorter than the label. */
-  text?: string;
   icon?: IconName | undefined;
   look?: ButtonLook;
   /** Shows a spinner and takes no presses. */
@@ -21,7 +19,6 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 /** A pill. An `active` one turns cyan. */
 export function Button({
-  text,
   icon,
   look = 'glass',
   busy = false,
@@ -44,7 +41,7 @@ export function Button({
           numberOfLines={1}
           style={styles.text}
         >
-          {text ?? touchable.label}
+          {touchable.label}
         </Text>
       </ButtonFace>
     </Touchable>

@@ -12,16 +12,9 @@ import { clamp } from '@/domain/clamp';
 import { onStep } from '@/domain/knob';
 import { colors, radii, shadows, sizes } from '@/theme';
 
-import { adjustableProps } from './adjustable';
+import { adjustableProps, type Adjustable } from './adjustable';
 
-interface SliderProps {
-  label: string;
-  value: number;
-  min: number;
-  max: number;
-  step: number;
-  /** The value as it is read out, such as "8 seconds". */
-  valueText: string;
+interface SliderProps extends Omit<Adjustable, 'onAdjust'> {
   /** Where the fill starts. The minimum, unless given. */
   neutral?: number;
   /** Called for each new value, all through a drag. */

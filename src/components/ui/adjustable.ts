@@ -2,7 +2,7 @@ import { Platform, type ViewProps } from 'react-native';
 
 import { clamp } from '@/domain/clamp';
 
-interface Adjustable {
+export interface Adjustable {
   label: string;
   value: number;
   min: number;
