@@ -3,6 +3,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
 import { withDeckEngine } from './plugins/with-deck-engine';
 import { withOfflineRelease } from './plugins/with-offline-release';
 import { colors } from './src/theme';
@@ -13,7 +14,7 @@ const config: ExpoConfig = {
   name: 'Local DJ',
   slug: 'local-dj',
   scheme: 'localdj',
-  version: '0.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
