@@ -5,17 +5,15 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatTime } from '@/lib/time';
+import { jumpStore, useJumpedFromMs } from '@/stores/app/jump';
 import { colors, iconSizes, radii, space } from '@/theme';
 
-interface BackChipProps {
-  toMs: number;
-  onPress: () => void;
-}
-
-export function BackChip({ toMs, onPress }: BackChipProps): ReactElement {
+export function BackChip(): ReactElement | null {
+  const toMs = useJumpedFromMs();
+  if (toMs === null) return null;
   const label = `Back to ${formatTime(toMs)}`;
   return (
-    <Touchable label={label} onPress={onPress} style={styles.box}>
+    <Touchable label={label} onPress={jumpStore.getState().undo} style={styles.box}>
       <View style={styles.face}>
         <Icon name="arrow-undo" size={iconSizes.xs} color={colors.actionText} />
         <Text variant="label">{label}</Text>

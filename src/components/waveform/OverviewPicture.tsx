@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
@@ -7,6 +7,7 @@ import { MovingView } from '@/components/ui/MovingView';
 import { clamp } from '@/domain/clamp';
 import { bandPaths, COLUMN_DP, resampleColumns } from '@/domain/waveform-shape';
 import { playhead } from '@/hooks/usePlayhead';
+import { useJumpedFromMs } from '@/stores/app/jump';
 import { colors, radii, space } from '@/theme';
 import { cueColor, waveformColors } from '@/theme/waveform';
 
@@ -19,8 +20,6 @@ interface OverviewPictureProps extends Marks {
   overview: Float32Array | null;
   durationMs: number;
   spanMs: SharedValue<number>;
-  /** Where the last jump began, while it can be undone. */
-  jumpedFromMs: number | null;
   width: number;
   height: number;
 }
@@ -34,12 +33,29 @@ function xAt(positionMs: number, durationMs: number, width: number): number {
   return toPixel(clamp(positionMs / durationMs, 0, 1) * width);
 }
 
+/** Where the last jump began, while it can be undone. */
+function JumpMark({ at, height }: { at: (ms: number) => number; height: number }): ReactNode {
+  const fromMs = useJumpedFromMs();
+  if (fromMs === null) return null;
+  return (
+    <Svg width="100%" height={height} style={StyleSheet.absoluteFill}>
+      <Line
+        x1={at(fromMs)}
+        x2={at(fromMs)}
+        y2={height}
+        stroke={colors.text}
+        strokeWidth={1.5}
+        strokeDasharray={[3, 2]}
+      />
+    </Svg>
+  );
+}
+
 /** The whole track, with the playhead and the part that the scrolling view shows. */
 export const OverviewPicture = memo(function OverviewPicture({
   overview,
   durationMs,
   spanMs,
-  jumpedFromMs,
   cues,
   loop,
   width,
@@ -88,18 +104,7 @@ export const OverviewPicture = memo(function OverviewPicture({
             ]}
           />
         )}
-        {jumpedFromMs !== null && (
-          <Svg width={width} height={bandsHeight} style={StyleSheet.absoluteFill}>
-            <Line
-              x1={at(jumpedFromMs)}
-              x2={at(jumpedFromMs)}
-              y2={bandsHeight}
-              stroke={colors.text}
-              strokeWidth={1.5}
-              strokeDasharray={[3, 2]}
-            />
-          </Svg>
-        )}
+        <JumpMark at={at} height={bandsHeight} />
         <MovingView style={[styles.line, styles.slip, slip]} />
       </View>
       {cues.map(({ slot, positionMs }) => (

@@ -1,5 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { BeatGrid } from '@/domain/beat-grid';
 import type { TrackWaveform } from '@/domain/waveform-detail';
@@ -12,7 +13,7 @@ import type { Marks } from './marks';
 import { Pointer } from './Pointer';
 import { TileSheet } from './TileSheet';
 import { useTiles } from './useTiles';
-import type { Zoom } from './useZoom';
+import { useSettledSpanMs } from './useZoom';
 import { ViewMarks } from './ViewMarks';
 
 interface ScrollingWaveformProps extends Marks {
@@ -21,7 +22,7 @@ interface ScrollingWaveformProps extends Marks {
   grid: BeatGrid | null;
   durationMs: number;
   scratching: boolean;
-  zoom: Zoom;
+  spanMs: SharedValue<number>;
   width: number;
   height: number;
 }
@@ -37,7 +38,7 @@ export const ScrollingWaveform = memo(function ScrollingWaveform({
   grid,
   durationMs,
   scratching,
-  zoom,
+  spanMs,
   width,
   height,
   cues,
@@ -56,7 +57,7 @@ export const ScrollingWaveform = memo(function ScrollingWaveform({
     }),
     [trackId, waveform, grid, durationMs, scratching, halfHeight],
   );
-  const tiles = useTiles(source, zoom, width);
+  const tiles = useTiles(source, spanMs, useSettledSpanMs(scratching), width);
 
   return (
     <View aria-hidden style={styles.picture}>

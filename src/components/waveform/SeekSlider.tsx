@@ -5,6 +5,7 @@ import { View, type ViewProps } from 'react-native';
 import { adjustableProps } from '@/components/ui/adjustable';
 import { clamp } from '@/domain/clamp';
 import { formatTime } from '@/lib/time';
+import { jumpStore } from '@/stores/app/jump';
 import { playerStore } from '@/stores/app/player';
 
 interface SeekSliderProps extends ViewProps {
@@ -12,7 +13,6 @@ interface SeekSliderProps extends ViewProps {
   label: string | null;
   durationMs: number;
   stepSec: number;
-  onJumped: (fromMs: number) => void;
   ref?: Ref<View>;
 }
 
@@ -39,13 +39,7 @@ function useSpokenSec(): number {
 }
 
 /** The box around a strip. To a keyboard or a screen reader it is a slider that tells the time. */
-export function SeekSlider({
-  label,
-  durationMs,
-  stepSec,
-  onJumped,
-  ...view
-}: SeekSliderProps): ReactElement {
+export function SeekSlider({ label, durationMs, stepSec, ...view }: SeekSliderProps): ReactElement {
   const spokenSec = useSpokenSec();
   if (label === null) return <View {...view} />;
 
@@ -56,7 +50,7 @@ export function SeekSlider({
     let toMs = clamp(fromMs + (toSec - spokenSec) * 1000, 0, durationMs);
     if (toSec === 0) toMs = 0;
     else if (toSec === lastSec) toMs = durationMs;
-    if (Math.abs(toMs - fromMs) > JUMP_MS) onJumped(fromMs);
+    if (Math.abs(toMs - fromMs) > JUMP_MS) jumpStore.getState().noteJump(fromMs);
     playerStore.getState().seek(toMs);
   };
   const slider = adjustableProps({

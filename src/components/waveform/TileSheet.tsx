@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -38,7 +38,7 @@ function SheetTiles({ side, sheets, shownRow, height, headroom }: TileSheetProps
 }
 
 /** Tiles side by side, moved and stretched as one while the shown row lies on this sheet. */
-export function TileSheet(props: TileSheetProps): ReactElement {
+export const TileSheet = memo(function TileSheet(props: TileSheetProps): ReactElement {
   const { side, shownRow, viewport, viewWidth } = props;
   const placement = useAnimatedStyle(() => {
     const row = shownRow.get();
@@ -52,7 +52,7 @@ export function TileSheet(props: TileSheetProps): ReactElement {
       <SheetTiles {...props} />
     </MovingView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sheet: { ...ALONG_STRIP, width: TILE_DP, transformOrigin: 'left' },

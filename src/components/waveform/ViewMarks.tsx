@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
@@ -93,7 +93,12 @@ function SlipGhost({ viewport, width }: InView): ReactElement {
 }
 
 /** The loop, the cues and the slip position, moving with the scrolling waveform. */
-export function ViewMarks({ cues, loop, showsSlip, ...view }: ViewMarksProps): ReactElement {
+export const ViewMarks = memo(function ViewMarks({
+  cues,
+  loop,
+  showsSlip,
+  ...view
+}: ViewMarksProps): ReactElement {
   return (
     <>
       {loop && <Loop loop={loop} {...view} />}
@@ -105,7 +110,7 @@ export function ViewMarks({ cues, loop, showsSlip, ...view }: ViewMarksProps): R
       {showsSlip && <SlipGhost {...view} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   flag: { ...ALONG_STRIP, left: -FLAG_REACH, width: 2 * FLAG_REACH },

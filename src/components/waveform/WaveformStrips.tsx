@@ -22,7 +22,6 @@ import { SeekSlider } from './SeekSlider';
 import { TimeBubble } from './TimeBubble';
 import { useSeekGesture, useStripHandlers } from './useSeekGesture';
 import { useTrackWaveform } from './useTrackWaveform';
-import { useUndoJump } from './useUndoJump';
 import { useWheelZoom } from './useWheelZoom';
 import { useZoom } from './useZoom';
 
@@ -53,8 +52,7 @@ export function WaveformStrips({
   );
   const waveform = useTrackWaveform(id);
   const zoom = useZoom(scratching);
-  const jump = useUndoJump(id);
-  const seeker = useSeekGesture(id, landmarks, zoom, jump.onJumped);
+  const seeker = useSeekGesture(id, landmarks, zoom);
   const viewHandlers = useStripHandlers(seeker, layout.scrolling);
   const overviewHandlers = useStripHandlers(seeker, layout.overview);
   const view = useRef<View>(null);
@@ -77,7 +75,6 @@ export function WaveformStrips({
         label={scratching ? null : 'Waveform'}
         durationMs={durationMs}
         stepSec={STEP_SEC}
-        onJumped={jump.onJumped}
         style={[styles.view, { height: viewHeight }]}
       >
         <ScrollingWaveform
@@ -86,7 +83,7 @@ export function WaveformStrips({
           grid={grid}
           durationMs={durationMs}
           scratching={scratching}
-          zoom={zoom}
+          spanMs={zoom.spanMs}
           cues={cues}
           loop={loop}
           width={width}
@@ -97,7 +94,7 @@ export function WaveformStrips({
             <FingerRing point={finger} />
           </TouchSurface>
         )}
-        {scratching && layout.viewIsTouchable && <ScratchStrip msPerDp={zoom.settledMs / width} />}
+        {scratching && layout.viewIsTouchable && <ScratchStrip width={width} />}
       </SeekSlider>
 
       <SeekSlider
@@ -105,7 +102,6 @@ export function WaveformStrips({
         label="Whole track"
         durationMs={durationMs}
         stepSec={Math.max(STEP_SEC, Math.round(durationMs / 1000 / OVERVIEW_STEPS))}
-        onJumped={jump.onJumped}
         style={[styles.overview, overviewBox]}
       >
         <TouchSurface
@@ -116,7 +112,6 @@ export function WaveformStrips({
             overview={waveform?.overview ?? null}
             durationMs={durationMs}
             spanMs={zoom.spanMs}
-            jumpedFromMs={jump.fromMs}
             cues={cues}
             loop={loop}
             width={overview.width}
@@ -125,7 +120,7 @@ export function WaveformStrips({
         </TouchSurface>
       </SeekSlider>
 
-      {jump.fromMs !== null && <BackChip toMs={jump.fromMs} onPress={jump.undo} />}
+      <BackChip />
       <FineLabel gesture={gesture} />
       <TimeBubble
         gesture={gesture}

@@ -25,6 +25,7 @@ import {
 } from '@/hooks/usePlayhead';
 import { haptic } from '@/lib/haptics';
 import { runOnUiThread } from '@/lib/ui-thread';
+import { jumpStore } from '@/stores/app/jump';
 import { playerStore } from '@/stores/app/player';
 
 import type { Zoom } from './useZoom';
@@ -35,6 +36,7 @@ export interface Seeker {
   port: SeekPort;
 }
 
+const { noteJump } = jumpStore.getState();
 const seek = (positionMs: number): void => playerStore.getState().seek(positionMs);
 
 function finish({ gesture, port }: Seeker): void {
@@ -65,7 +67,6 @@ export function useSeekGesture(
   trackId: string,
   landmarks: Landmarks,
   { spanMs, settle: settleZoom }: Zoom,
-  onJumped: (fromMs: number) => void,
 ): Seeker {
   const gesture = useSharedValue<SeekGesture>(IDLE);
   const glides = !useReducedMotion();
@@ -108,11 +109,11 @@ export function useSeekGesture(
       },
       onJumped: (fromMs) => {
         'worklet';
-        scheduleOnRN(onJumped, fromMs);
+        scheduleOnRN(noteJump, fromMs);
       },
     };
     return { gesture, port };
-  }, [gesture, landmarks, glides, spanMs, settleZoom, onJumped]);
+  }, [gesture, landmarks, glides, spanMs, settleZoom]);
 
   useEffect(() => runOnUiThread(abandon, gesture), [gesture, trackId]);
   const leave = useEffectEvent(() => runOnUiThread(finish, seeker));

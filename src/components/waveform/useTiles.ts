@@ -20,7 +20,6 @@ import {
 import { playhead } from '@/hooks/usePlayhead';
 
 import { createTileFeed, type TileFeed } from './tile-feed';
-import type { Zoom } from './useZoom';
 
 export interface Tiles extends Pick<TileFeed, 'sheets'> {
   /** A sheet sets this once its tiles are in place. */
@@ -30,7 +29,12 @@ export interface Tiles extends Pick<TileFeed, 'sheets'> {
 }
 
 /** Keeps tiles drawn around the playhead. */
-export function useTiles(source: TileSource, { spanMs, settledMs }: Zoom, width: number): Tiles {
+export function useTiles(
+  source: TileSource,
+  spanMs: SharedValue<number>,
+  settledMs: number,
+  width: number,
+): Tiles {
   const [feed] = useState(createTileFeed);
   useEffect(() => feed.setSource(source, width, settledMs), [feed, source, width, settledMs]);
 
