@@ -103,5 +103,5 @@ test('the Deck of a track with no BPM passes the scan', async ({ app, page }) =>
   await app.play('Drone');
   await app.openDeck();
   await tab(page, 'Loop').tap();
-  await scan('Loop', app.button('Loop 4 beats, needs a BPM'));
+  await scan('Loop', app.button('Loop 4, no BPM'));
 });

@@ -207,7 +207,7 @@ test('a track with no BPM loops only by hand, and one with no lyrics says so', a
   await page.getByTestId('play-pause').tap();
   await waitForSilence(page);
   await openPanel(app, 'Loop');
-  await expect(app.button('Loop 4 beats')).toBeDisabled();
+  await expect(app.button('Loop 4, no BPM')).toBeDisabled();
   await app.button('Loop in').tap();
   await app.button('Loop out').tap();
   await expect(page.getByText('A loop must end at least 50 ms after it starts')).toBeVisible();

@@ -51,7 +51,7 @@ export function LoopControls({ tall }: TabProps): ReactElement {
     return (
       <LoopPad
         key={count}
-        label={`Loop ${count} ${unit}${hasBpm ? '' : ', needs a BPM'}`}
+        label={hasBpm ? `Loop ${count} ${unit}` : `Loop ${count}, no BPM`}
         text={`${count}`}
         caption={hasBpm ? unit : 'no BPM'}
         active={activeLoop?.beats === count}
