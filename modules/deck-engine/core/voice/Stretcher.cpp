@@ -4,6 +4,7 @@
 
 #include <algorithm>
 #include <cmath>
+#include <random>
 #include <vector>
 
 namespace deck {
@@ -15,8 +16,8 @@ constexpr int kCatchUpSpeed = 7;
 }  // namespace
 
 struct Stretcher::Library {
-  // Seeded, so that a render is the same every time.
-  signalsmith::stretch::SignalsmithStretch<float> stretch{1};
+  // Seeded, so that a render is the same every time. C++ libraries differ in their default engine.
+  signalsmith::stretch::SignalsmithStretch<float, std::minstd_rand> stretch{1};
   std::vector<float> left;
   std::vector<float> right;
 };

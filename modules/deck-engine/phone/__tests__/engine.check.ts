@@ -74,11 +74,7 @@ describe('a set that uses every control', () => {
       { steps: stepsFor(uriOf, semitones), out },
     );
 
-  // With a key shift the two builds drift further apart: see docs/phone.md.
-  it.each([
-    [0, -90],
-    [2, -40],
-  ])('at %i semitones sounds the same as in the browser, to %i dB', async (semitones, withinDb) => {
+  it.each([0, 2])('at %i semitones sounds the same as in the browser', async (semitones) => {
     const deck = await createOfflineDeck(48000, openAudioFile);
     const [left, right] = [new Float32Array(128), new Float32Array(128)];
     const expected: number[] = [];
@@ -92,7 +88,7 @@ describe('a set that uses every control', () => {
     }
     const out = scratchFile('set.f32');
     await playOnPhone(out, semitones);
-    expect(differenceDb(readFloats(out), expected)).toBeLessThan(withinDb);
+    expect(differenceDb(readFloats(out), expected)).toBeLessThan(-90);
   });
 
   it('never allocates or locks in the render call', async () => {
