@@ -27,7 +27,8 @@ function bundle(name: string, outdir: string, splitting: boolean): Promise<unkno
   });
 }
 
-export async function buildWebEngine(folder = projectPath('public', ENGINE_FOLDER)): Promise<void> {
+export async function buildWebEngine(): Promise<void> {
+  const folder = projectPath('public', ENGINE_FOLDER);
   const core = await buildWasm(ENGINE_WASM);
   const reader = await buildWasm(READER_WASM);
   rmSync(folder, { recursive: true, force: true });
